@@ -1,0 +1,15 @@
+import { Text } from 'react-native';
+import { type } from '../../utils/theme';
+
+const HEADINGS = ['title', 'section'];
+
+const AppText = ({ variant = 'body', color, style, ...rest }) => (
+  <Text
+    role={HEADINGS.includes(variant) ? 'heading' : undefined}
+    aria-level={HEADINGS.includes(variant) ? 2 : undefined}
+    style={[type[variant], color && { color }, style]}
+    {...rest}
+  />
+);
+
+export default AppText;

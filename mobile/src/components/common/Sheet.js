@@ -1,0 +1,54 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii } from '../../utils/theme';
+
+const SNAP_POINTS = ['94%'];
+const QUICKLY = { duration: 150 };
+
+// The library's own background is announced as a slider.
+const Background = ({ style }) => <View style={[style, styles.background]} />;
+
+/** A bottom sheet that fills its own transparent screen. It closes by going back, so forms can ask first. */
+const Sheet = ({ children }) => {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.screen}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={styles.scrim}
+        onPress={() => navigation.goBack()}
+      />
+      <BottomSheet
+        snapPoints={SNAP_POINTS}
+        topInset={useSafeAreaInsets().top}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        animationConfigs={QUICKLY}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        handleComponent={null}
+        backgroundComponent={Background}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+      >
+        {children}
+      </BottomSheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.notice,
+    borderTopRightRadius: radii.notice,
+  },
+});
+
+export default Sheet;

@@ -1,0 +1,66 @@
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { lastAllowedDay } from '../../../core/rules/schemas.js';
+import { dayIn } from '../../../core/rules/zones.js';
+import { mergedPayload, stuckOn } from '../services/planAction.js';
+
+const MINUTE = 60_000;
+
+const RecordsContext = createContext(null);
+
+export const RecordsProvider = ({ desk, children }) => (
+  <RecordsContext.Provider value={desk}>{children}</RecordsContext.Provider>
+);
+
+/** The open desk: `records` to write with, and `sync`. */
+export const useDesk = () => useContext(RecordsContext);
+
+export const useSyncStatus = (select) => useStore(useDesk().sync.store, select);
+
+/** A store as a screen sees it: a covered screen keeps what it had until it is on top again. */
+const seenFrom = (navigation, store) => {
+  let seen = store.getState();
+  return {
+    subscribe: (onChange) => {
+      const stops = [store.subscribe(onChange), navigation.addListener('focus', onChange)];
+      return () => stops.forEach((stop) => stop());
+    },
+    getSnapshot: () => (navigation.isFocused() ? (seen = store.getState()) : seen),
+  };
+};
+
+const everyMinute = (onTick) => {
+  const timer = setInterval(onTick, MINUTE);
+  return () => clearInterval(timer);
+};
+
+/** The records, the member and the organization, with today in the organization's zone. */
+export const useRecords = () => {
+  const navigation = useContext(NavigationContext);
+  const { store } = useDesk().records;
+  const { subscribe, getSnapshot } = useMemo(
+    () => seenFrom(navigation, store),
+    [navigation, store],
+  );
+  const state = useSyncExternalStore(subscribe, getSnapshot);
+  const { currency, timezone } = state.organization;
+  const today = useSyncExternalStore(everyMinute, () => dayIn(Date.now(), timezone));
+  return useMemo(
+    () => ({ ...state, currency, timezone, today, lastDay: lastAllowedDay(today) }),
+    [state, currency, timezone, today],
+  );
+};
+
+/** A row as its form should open: with any edit that the server refused, so that it can be fixed. */
+export const draftOf = ({ shown, stuck }, table, id) => {
+  const row = shown.get(table, id);
+  return row && { ...row, ...mergedPayload(stuckOn(stuck, id)) };
+};
+
+/** The set whose figures hold for a record. One that is stuck on this phone is only in `shown`. */
+export const homeOf = ({ counted, shown }, table, id) => (counted.get(table, id) ? counted : shown);
+
+/** How many things in Sync status wait for the user's decision. */
+export const attentionCount = ({ held, dropped, failing, unreadable }) =>
+  held.length + dropped.length + failing.length + unreadable;

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { toastSaved } from '../utils/toasts';
+import { draftOf, useDesk } from './RecordsContext';
+import { useSession } from './SessionContext';
+import { useEntryForm } from './useEntryForm';
+
+/**
+ * The form of one record: `id` if it exists, or a new one. The new id is made as the form opens, so
+ * that a double tap cannot make two records.
+ */
+export const useRecordForm = (view, table, givenId, startingValues) => {
+  const navigation = useNavigation();
+  const { newId } = useSession();
+  const { records } = useDesk();
+  const [{ id, before }] = useState(() => ({
+    id: givenId ?? newId(),
+    before: givenId && draftOf(view, table, givenId),
+  }));
+  const form = useEntryForm(startingValues(before));
+
+  /** Saves these changes as one action, then leaves the form. */
+  const commit = async (changes, leave = navigation.goBack) => {
+    await records.save(changes);
+    form.finish();
+    leave();
+    toastSaved();
+  };
+
+  return { form, id, before, commit, changeOf: (values) => ({ table, id, values, before }) };
+};

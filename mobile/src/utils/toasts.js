@@ -1,0 +1,21 @@
+import Toast from 'react-native-toast-message';
+
+const toast = (tone, title, message, visibilityTime) =>
+  Toast.show({ type: 'notice', props: { tone, title, message }, visibilityTime });
+
+export const toastSaved = (title = 'Saved') => toast('good', title, undefined, 1500);
+export const toastError = (error) => toast('alert', 'Not done', error.message, 6000);
+
+/** What the sync loop has to tell the user about an outbox item. */
+export const toastOutcome = ({ kind, item }) => {
+  if (kind === 'superseded') {
+    return toast(
+      'info',
+      'This item was updated elsewhere',
+      `${item.title}. The newer edit stands.`,
+      6000,
+    );
+  }
+  const title = item.state === 'dropped' ? 'Not allowed' : 'Needs attention';
+  return toast('alert', `${title}: ${item.title}`, item.last_error, 6000);
+};
