@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { watchNetwork } from '../services/network';
 import { dialogStore } from '../utils/dialogs';
+import { hideToast } from '../utils/toasts';
 
 const SessionContext = createContext(null);
 
@@ -27,9 +28,15 @@ export const SessionProvider = ({ services, children }) => {
   const [landing, setLanding] = useState(null);
   useWakeUps(state.desk?.sync);
 
-  // A question put to one user must not be left for the next to answer.
+  // A question or a toast meant for one user must not be left for the next.
   const userId = state.session?.user.id;
-  useEffect(() => () => dialogStore.getState().question?.answer(false), [userId]);
+  useEffect(
+    () => () => {
+      dialogStore.getState().question?.answer(false);
+      hideToast();
+    },
+    [userId],
+  );
 
   const value = useMemo(
     () => ({ ...services, ...state, landing, setLanding }),

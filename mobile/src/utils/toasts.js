@@ -3,6 +3,8 @@ import Toast from 'react-native-toast-message';
 const toast = (tone, title, message, visibilityTime) =>
   Toast.show({ type: 'notice', props: { tone, title, message }, visibilityTime });
 
+export const hideToast = () => Toast.hide();
+
 export const toastSaved = (title = 'Saved') => toast('good', title, undefined, 1500);
 export const toastError = (error) => toast('alert', 'Not done', error.message, 6000);
 

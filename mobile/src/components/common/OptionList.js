@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space, TOUCH_TARGET } from '../../utils/theme';
@@ -25,6 +25,7 @@ const OptionList = ({ label, value, options, searchLabel, onChoose, onClose }) =
   const dropdown = useRef(null);
   const [query, setQuery] = useState('');
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   // The library writes an index into each option.
   const data = useMemo(() => options(query).map((option) => ({ ...option })), [options, query]);
   useEffect(() => dropdown.current.open(), []);
@@ -63,7 +64,11 @@ const OptionList = ({ label, value, options, searchLabel, onChoose, onClose }) =
       backgroundColor={colors.scrim}
       style={styles.anchor}
       // A list with a search box sits at the top, clear of the keyboard.
-      containerStyle={[styles.list, searchLabel && [styles.searchable, { marginTop: top }]]}
+      containerStyle={[
+        styles.list,
+        { width: width - 2 * space.page },
+        searchLabel && [styles.searchable, { marginTop: top }],
+      ]}
     />
   );
 };
@@ -71,7 +76,6 @@ const OptionList = ({ label, value, options, searchLabel, onChoose, onClose }) =
 const styles = StyleSheet.create({
   anchor: { position: 'absolute', inset: 0, opacity: 0 },
   list: {
-    width: '92%',
     maxWidth: 480,
     maxHeight: '70%',
     borderRadius: radii.card,

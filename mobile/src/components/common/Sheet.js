@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '../../utils/theme';
 
@@ -25,6 +25,8 @@ const Sheet = ({ children }) => {
         snapPoints={SNAP_POINTS}
         topInset={useSafeAreaInsets().top}
         enableDynamicSizing={false}
+        overDragResistanceFactor={0}
+        containerStyle={styles.container}
         enableContentPanningGesture={false}
         animationConfigs={QUICKLY}
         keyboardBehavior="interactive"
@@ -43,6 +45,8 @@ const Sheet = ({ children }) => {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  // A browser scrolls a merely hidden overflow to reach a field focused while the sheet slides in.
+  container: Platform.select({ web: { overflow: 'clip' } }),
   scrim: { flex: 1, backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.card,

@@ -61,6 +61,13 @@ const UnitField = ({ stay, view, fixed }) => {
         text={placeOf(view.shown, stay) || undefined}
         disabled={fixed}
       />
+      {view.shown.all('units').length === 0 && (
+        <Notice
+          tone="waiting"
+          title="There is no unit to book yet"
+          message="Units are added under Residences."
+        />
+      )}
       {inTheWay && (
         <>
           <Notice
