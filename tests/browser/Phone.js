@@ -97,6 +97,17 @@ export class Phone {
     await this.lacks('Getting your desk ready');
   }
 
+  open(stay) {
+    return this.page.goto(`${this.server.origin}/stays/${stay.id}`);
+  }
+
+  /** Records money from a stay's page: what the form suggests, unless `amount` is given. */
+  async pay(button, amount) {
+    await this.tap(button);
+    if (amount) await this.fill({ Amount: amount });
+    await this.tap('Save');
+  }
+
   async signOut() {
     await this.tab('More');
     await this.tap('Sign out');
@@ -107,7 +118,8 @@ export class Phone {
     return this.page.waitForFunction(() => navigator.serviceWorker.controller);
   }
 
-  async isAccessible() {
+  /** Fails on a serious fault of access or on sideways overflow. With SCREENSHOTS set to a folder, saves a picture. */
+  async inspect(name) {
     const { violations } = await new AxeBuilder({ page: this.page })
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
       .analyze();
@@ -117,5 +129,9 @@ export class Phone {
     expect
       .soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`))
       .toEqual([]);
+    const { width } = this.page.viewportSize();
+    expect(await this.page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
+    const folder = process.env.SCREENSHOTS;
+    if (folder) await this.page.screenshot({ path: `${folder}/${width}-${name}.png` });
   }
 }

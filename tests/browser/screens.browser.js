@@ -1,98 +1,86 @@
 // Visits every screen, full, empty and offline, and has axe look at each.
-// With SCREENSHOTS set to a folder, it also saves a picture of each there.
 import { DEMO_PASSWORD, seedOrganization } from '../../demo/seed.js';
 import { someEmail } from '../support/harbor.js';
-import { expect, test } from './fixtures.js';
+import { test } from './fixtures.js';
 
 const SIZES = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
 ];
 
-const inspector =
-  (phone, { width }) =>
-  async (name) => {
-    await phone.isAccessible();
-    expect(await phone.page.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
-    const folder = process.env.SCREENSHOTS;
-    if (folder) await phone.page.screenshot({ path: `${folder}/${width}-${name}.png` });
-  };
-
 for (const viewport of SIZES) {
   test(`a new user's screens at ${viewport.width}`, async ({ newPhone }) => {
     const phone = await newPhone({ viewport });
-    const inspect = inspector(phone, viewport);
     const email = someEmail();
     await phone.sees('Forgot password?');
-    await inspect('sign-in');
+    await phone.inspect('sign-in');
     await phone.tap('Sign in');
     await phone.sees('Enter your password.');
-    await inspect('sign-in-errors');
+    await phone.inspect('sign-in-errors');
     await phone.fill({ Email: email });
     await phone.typeCodeFrom('Forgot password?', email);
-    await inspect('code');
+    await phone.inspect('code');
     await phone.tap('Continue');
     await phone.fill({ 'New password': DEMO_PASSWORD });
-    await inspect('new-password');
+    await phone.inspect('new-password');
     await phone.tap('Set password');
     await phone.fill({ 'Organization name': 'Harbor Rentals' });
-    await inspect('create-organization');
+    await phone.inspect('create-organization');
     await phone.tap(/^Currency:/);
     await phone.fill({ 'Search currencies': 'cfa' });
-    await inspect('currency-picker');
+    await phone.inspect('currency-picker');
     await phone.tap(/^XOF/);
     await phone.tap('Create organization');
     await phone.sees('No residences yet');
     for (const tab of ['Residences', 'Dashboard', 'Tenants', 'Stays']) {
       await phone.tab(tab);
-      await inspect(`empty-${tab.toLowerCase()}`);
+      await phone.inspect(`empty-${tab.toLowerCase()}`);
     }
     await phone.tap('Log');
-    await inspect('empty-log');
+    await phone.inspect('empty-log');
     await phone.back();
     await phone.tap('New stay');
     await phone.tap('Save');
     await phone.sees('Choose a unit.');
-    await inspect('stay-form-errors');
+    await phone.inspect('stay-form-errors');
     await phone.page.goto(
       `${phone.server.origin}/link#token=${(await phone.server.codeFor(someEmail())).token}`,
     );
     await phone.sees('Sign in with this link');
-    await inspect('link');
+    await phone.inspect('link');
   });
 
   test(`a full desk's screens at ${viewport.width}`, async ({ newPhone, server }) => {
     test.slow();
     const { admin } = await seedOrganization(server, { staysPerUnit: 30 });
     const phone = await newPhone({ viewport });
-    const inspect = inspector(phone, viewport);
     /** Opens a screen, inspects it, does `within`, and comes back. */
     const visit = async (button, name, within) => {
       await phone.control(button).first().click();
-      await inspect(name);
+      await phone.inspect(name);
       await within?.();
       await phone.back();
     };
 
     await phone.signIn(admin);
-    await inspect('dashboard');
+    await phone.inspect('dashboard');
     await phone.text('Occupancy per residence').scrollIntoViewIfNeeded();
-    await inspect('dashboard-charts');
+    await phone.inspect('dashboard-charts');
     await visit(/^Outstanding balance/, 'outstanding');
 
     await phone.tab('Residences');
-    await inspect('residences');
+    await phone.inspect('residences');
     await visit(/^Harbor View/, 'residence', async () => {
       await visit('Edit residence', 'residence-form');
       await visit(/^A1 /, 'unit', () => visit('Edit unit', 'unit-form'));
     });
 
     await phone.tab('Stays');
-    await inspect('stays');
+    await phone.inspect('stays');
     await visit('Log', 'log');
     await visit('New stay', 'stay-form', async () => {
       await phone.tap(/^Unit:/);
-      await inspect('unit-picker');
+      await phone.inspect('unit-picker');
       await phone.page.keyboard.press('Escape');
     });
     await visit(/night/, 'stay-booked', () => visit('Cancel stay', 'cancel'));
@@ -101,21 +89,21 @@ for (const viewport of SIZES) {
       await visit('Add payment', 'payment');
       await phone.tap('Check out');
       await phone.fill({ 'Damage charge': '20' });
-      await inspect('check-out');
+      await phone.inspect('check-out');
       await phone.tap(/^Settle up now/, 'checkbox');
       await phone.control(/^Method:/).scrollIntoViewIfNeeded();
-      await inspect('settle-up');
+      await phone.inspect('settle-up');
       await phone.tap('Close');
-      await inspect('discard');
+      await phone.inspect('discard');
       await phone.tap('Discard');
     });
 
     await phone.tab('Tenants');
-    await inspect('tenants');
+    await phone.inspect('tenants');
     await visit(/\+33/, 'tenant', () => visit('Edit tenant', 'tenant-form'));
 
     await phone.tab('More');
-    await inspect('more');
+    await phone.inspect('more');
     await visit(/^Profile/, 'profile', () => visit(/^Change password/, 'password'));
     await visit(/^Members/, 'members', () => visit(/^manager@/, 'member-form'));
     await visit('Request data deletion', 'deletion');
@@ -128,23 +116,23 @@ for (const viewport of SIZES) {
       .first()
       .click();
     await phone.sees('Confirm check-in');
-    await inspect('check-in');
+    await phone.inspect('check-in');
     await phone.tap('Close');
     await phone.tab('Tenants');
     await phone.tap('Add tenant');
     await phone.fill({ Name: 'Aaron Maximilian Featherstonehaugh-Cholmondeley de la Tour' });
     await phone.tap('Save');
     await phone.sees('pending');
-    await inspect('offline-tenant');
+    await phone.inspect('offline-tenant');
     await phone.back();
-    await inspect('offline-tenants');
+    await phone.inspect('offline-tenants');
     await phone.tab('More');
     await visit(/^Sync status/, 'offline-sync-status');
     await phone.tap('Sign out');
     await phone.sees('Sign out?');
-    await inspect('offline-sign-out');
+    await phone.inspect('offline-sign-out');
     await phone.tap('Sign out anyway');
     await phone.sees(/1 unsent change waiting/);
-    await inspect('sign-in-waiting');
+    await phone.inspect('sign-in-waiting');
   });
 }

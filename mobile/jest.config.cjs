@@ -1,0 +1,21 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/*.spec.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setup.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  // Named, so that core/, which is outside this folder, is compiled too.
+  transform: {
+    '\\.[cm]?[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./babel.config.cjs'),
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|p-limit|yocto-queue|@date-fns))',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
