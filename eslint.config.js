@@ -31,6 +31,8 @@ export default [
   {
     files: ['{server,scripts,tests,bench}/**', '**/*.cjs', '**/*.test.js', '*.js'],
     languageOptions: { globals: globals.node },
+    // A rule for Metro, which never sees these files.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },
 

@@ -2,6 +2,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/*.spec.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setup.js'],
+  // Metro takes this package's source, and its worklets only work from that.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   resolver: 'react-native-worklets/jest/resolver',
   // Named, so that core/, which is outside this folder, is compiled too.
   transform: {
@@ -14,7 +16,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|p-limit|yocto-queue|@date-fns))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|p-limit|yocto-queue))',
   ],
 });
 

@@ -1,15 +1,16 @@
-import { utc } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-// A day is a yyyy-MM-dd string. Arithmetic runs in UTC so that the device's zone plays no part.
-const toDate = (day) => parseISO(day, { in: utc });
-const toDay = (date) => date.toISOString().slice(0, 10);
+// A day is a yyyy-MM-dd string. It is read and written in the device's zone, which so cancels out,
+// and at noon, which no change of clocks skips.
+const toDate = (day) => parseISO(`${day}T12:00`);
+const toDay = (date) => lightFormat(date, 'yyyy-MM-dd');
 
 /** date-fns is too slow for a loop over every stay, and such loops meet few distinct days. */
 const perDay = (compute) => {

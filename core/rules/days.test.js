@@ -9,8 +9,8 @@ import { dayIn, instantOf, wallTime } from './zones.js';
 test('nights come from days, whatever the clocks do', () => {
   assert.equal(nightsBetween('2027-10-31', '2027-11-01'), 1);
   assert.equal(nightsBetween('2027-03-27', '2027-03-29'), 2);
-  // Samoa skipped this day.
-  assert.equal(plusDays('2011-12-29', 1), '2011-12-30');
+  // Havana had no midnight on this day.
+  assert.equal(plusDays('2025-03-08', 1), '2025-03-09');
   assert.deepEqual(monthOf('2028-02-10'), { from: '2028-02-01', to: '2028-02-29' });
   assert.equal(showDay('2027-01-01'), '1 Jan 2027');
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { monthOf, plusDays } from './days.js';
 import { earningsOf, periodFigures, revenueSeries, totalOf } from './figures.js';
 import { fromCents, toCents } from './money.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { plusDays } from './days.js';
 import { fromCents, toCents } from './money.js';
 import { defaultRateKind, showWorking, suggestTotal, totalAtAgreedPrice } from './pricing.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { LIMITS } from '../../core/rules/limits.js';
 import { plusDays } from '../../core/rules/days.js';
+import { LIMITS } from '../../core/rules/limits.js';
 import { upsert } from '../../demo/apiUser.js';
 import { startStandIn } from '../support/backends.js';
 import { noAnswer } from '../support/TestPhone.js';

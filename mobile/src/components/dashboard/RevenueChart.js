@@ -25,8 +25,9 @@ const segmentStyle = ([x1, y1], [x2, y2]) => {
 
 /** The axis ends at a round figure: the highest one, rounded up at its second digit. */
 const axisTop = (highest) => {
+  if (highest === 0) return 100_00;
   const step = Math.max(2 * 10 ** (String(highest).length - 2), 200);
-  return Math.max(Math.ceil(highest / step), 1) * step;
+  return Math.ceil(highest / step) * step;
 };
 
 const RevenueChart = ({ series: { daily, points }, currency }) => {
