@@ -29,7 +29,7 @@ export default [
     },
   },
   {
-    files: ['{server,scripts,tests,bench}/**', '**/*.cjs', '**/*.test.js', '*.js'],
+    files: ['{server,scripts,tests,bench,demo}/**', '**/*.cjs', '**/*.test.js', '*.js'],
     languageOptions: { globals: globals.node },
     // A rule for Metro, which never sees these files.
     rules: { 'expo/no-env-var-destructuring': 'off' },

@@ -67,9 +67,13 @@ export const occupancyOf = ({ residences = [], units, stays }, period) => {
 /** The positive balances, in cents by stay id. A refund due does not offset another's debt. */
 export const debtsOf = ({ stays, log_entries, payments }) => {
   const movements = new Map();
-  const move = (id, cents) => movements.set(id, (movements.get(id) ?? 0) + cents);
-  for (const payment of payments) move(payment.stay_id, -paidCents(payment));
-  for (const entry of log_entries) if (entry.damage_charge) move(entry.stay_id, damageCents(entry));
+  for (const payment of payments) {
+    movements.set(payment.stay_id, (movements.get(payment.stay_id) ?? 0) - paidCents(payment));
+  }
+  for (const entry of log_entries) {
+    if (!entry.damage_charge) continue;
+    movements.set(entry.stay_id, (movements.get(entry.stay_id) ?? 0) + damageCents(entry));
+  }
 
   const debts = new Map();
   for (const stay of stays) {

@@ -2,6 +2,7 @@ import { TABLES } from '../rules/schemas.js';
 import { sortedBy } from '../rules/text.js';
 
 const NO_ROWS = Object.freeze([]);
+const FEW_ROWS = 8;
 
 const addTo = (index, value, row) => {
   const rows = index.get(value);
@@ -33,6 +34,7 @@ const resort = (rows, keyOf, before, row) => {
 export class RecordSet {
   constructor(base = null) {
     this.base = base;
+    this.watchers = [];
     this.tables = {};
     for (const table of TABLES)
       this.tables[table] = { rows: new Map(), indexes: new Map(), orders: new Map() };
@@ -51,16 +53,22 @@ export class RecordSet {
   /** Stores a row. Null leaves a tombstone; undefined forgets the id altogether. */
   put(table, id, row) {
     const own = this.tables[table];
+    const before = own.rows.get(id);
     for (const [field, index] of own.indexes) {
-      const before = own.rows.get(id);
       const siblings = before && index.get(before[field]);
       siblings?.splice(siblings.indexOf(before), 1);
       if (row) addTo(index, row[field], row);
     }
-    for (const [keyOf, rows] of own.orders) resort(rows, keyOf, own.rows.get(id), row);
+    for (const [keyOf, rows] of own.orders) resort(rows, keyOf, before, row);
     if (row === undefined) own.rows.delete(id);
     else own.rows.set(id, row);
     own.list = null;
+    for (const watcher of this.watchers) watcher(table, row ?? before);
+  }
+
+  /** Calls `watcher(table, row)` after each write, with the row written or the one removed. */
+  watch(watcher) {
+    this.watchers.push(watcher);
   }
 
   putAll(writes) {
@@ -76,11 +84,14 @@ export class RecordSet {
 
   all(table) {
     const own = this.tables[table];
-    own.list ??= this.over(
-      table,
-      this.base?.all(table),
-      [...own.rows.values()].filter((row) => row !== null),
-    );
+    if (!own.list) {
+      const rows = [...own.rows.values()];
+      own.list = this.over(
+        table,
+        this.base?.all(table),
+        rows.includes(null) ? rows.filter(Boolean) : rows,
+      );
+    }
     return own.list;
   }
 
@@ -112,6 +123,13 @@ export class RecordSet {
     if (!inherited?.length) return ownRows;
     const { rows } = this.tables[table];
     if (rows.size === 0) return inherited;
-    return inherited.filter((row) => !rows.has(row.id)).concat(ownRows);
+    // A few overlaid rows are quicker to find in the list than each row of the list among them.
+    if (rows.size > FEW_ROWS) return inherited.filter((row) => !rows.has(row.id)).concat(ownRows);
+    const merged = inherited.concat(ownRows);
+    for (const id of rows.keys()) {
+      const replaced = this.base.get(table, id);
+      if (replaced && inherited.includes(replaced)) merged.splice(merged.indexOf(replaced), 1);
+    }
+    return merged;
   }
 }

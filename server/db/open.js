@@ -2,9 +2,12 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import { SetupError } from '../settings.js';
 import { migrate } from './migrations.js';
+
+const CACHED_SQL_CHARACTERS = 200_000;
 
 export const databaseFile = (settings) => join(settings.DATA_DIR, 'desk.sqlite');
 
@@ -15,7 +18,18 @@ export const sqliteAt = (file) => {
   database.pragma('synchronous = FULL');
   // A deleted tenant's details must not linger in free pages.
   database.pragma('secure_delete = ON');
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  // A full batch fills the default 1,000 pages by itself, and would wait for a checkpoint each time.
+  database.pragma('wal_autocheckpoint = 5000');
+
+  // Kysely prepares each query afresh, which takes longer than running most of them.
+  const statements = new LRUCache({
+    max: 500,
+    maxSize: CACHED_SQL_CHARACTERS,
+    sizeCalculation: (statement, text) => text.length,
+    memoMethod: (text) => database.prepare(text),
+  });
+  const cached = { prepare: (text) => statements.memo(text), close: () => database.close() };
+  return new Kysely({ dialect: new SqliteDialect({ database: cached }) });
 };
 
 const postgresAt = (connectionString) => {

@@ -1,11 +1,13 @@
 // The synced tables share one database table. A row's `data` is the record as the API gives it, or
 // null for a tombstone; the other columns only find rows. So one index orders a pull across all
 // tables, and a page is sent without being parsed.
+import { sql } from 'kysely';
+import { LIMITS } from '../../core/rules/limits.js';
 import { PARENTS } from '../../core/sync/relations.js';
 import { inChunks, takeNew } from './chunks.js';
 
 /** A guest in house holds the unit whatever the dates say. */
-export const WHILE_IN_HOUSE = '9999-12-31';
+const WHILE_IN_HOUSE = '9999-12-31';
 
 const CHANGING_COLUMNS = ['stamp', 'parent_id', 'tenant_id', 'live_until', 'stamps', 'data'];
 
@@ -59,12 +61,27 @@ export const findRecords = async (db, orgId, table, column, values, liveAfter) =
   });
 };
 
-export const recordsAfter = (db, orgId, stamp, limit) =>
+const pageAfter = (db, orgId, stamp) =>
   db
     .selectFrom('records')
     .select(['table_name as table', 'id', 'stamp', 'data'])
     .where('org_id', '=', orgId)
     .where('stamp', '>', stamp)
     .orderBy('stamp')
-    .limit(limit)
-    .execute();
+    .limit(LIMITS.pageRows);
+
+export const recordsAfter = (db, orgId, stamp) => pageAfter(db, orgId, stamp).execute();
+
+/** The same page as one row: its size, its last stamp, and each table's records and tombstones joined by commas. */
+export const joinedRecordsAfter = (db, orgId, stamp, tables) =>
+  db
+    .selectFrom(pageAfter(db, orgId, stamp).as('page'))
+    .select([
+      sql`count(*)`.as('count'),
+      sql`max(stamp)`.as('stamp'),
+      sql`string_agg("table" || ' ' || id, ',') filter (where data is null)`.as('tombstones'),
+      ...tables.map((table) =>
+        sql`string_agg(data, ',') filter (where "table" = ${sql.lit(table)})`.as(table),
+      ),
+    ])
+    .executeTakeFirst();

@@ -94,7 +94,7 @@ export class Phone {
     await this.fill({ Email: user.session.user.email, Password: password });
     await this.tap('Sign in');
     await expect(this.control('Dashboard', 'tab')).toBeVisible();
-    await this.lacks('Getting your desk ready');
+    await this.text('Getting your desk ready').waitFor({ state: 'detached' });
   }
 
   open(stay) {

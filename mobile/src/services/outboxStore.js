@@ -39,8 +39,8 @@ const readPieces = async (storage, prefix) => {
 
 // A fix is one write that names the items it replaces; they are cleared away afterwards.
 const liveItems = (pieces) => {
-  const items = pieces.flatMap((piece) => piece.items ?? []);
-  const replaced = new Set(items.flatMap((item) => item.replaces ?? []));
+  const items = [].concat(...pieces.map((piece) => piece.items ?? []));
+  const replaced = new Set(items.filter((item) => item.replaces).flatMap((item) => item.replaces));
   return replaced.size > 0 ? items.filter((item) => !replaced.has(item.mutation_id)) : items;
 };
 

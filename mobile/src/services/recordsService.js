@@ -104,8 +104,8 @@ export const createRecordsService = ({ tables, outbox, membership, clock, newId,
     discardUnreadable: () => rewrite(outbox.discardUnreadable),
 
     /** Takes in a whole pull. The items `sent` before it leave the outbox once it is stored. */
-    async land(pages, sent) {
-      const changed = tables.take(pages, clock.now());
+    async land(sent) {
+      const changed = tables.take(clock.now());
       for (const id of sent) landed.add(id);
       if (changed || sent.length > 0) publish();
       await tables.save();

@@ -8,8 +8,10 @@ const RHYTHM_MS = 30_000;
 const LONGEST_TIMEOUT_MS = 16 * TIMEOUT_MS;
 const LONGEST_RETRY_AFTER_MS = 5 * 60_000;
 
-const rowsIn = (pages) =>
-  pages.flatMap((page) => Object.values(page.changes)).reduce((sum, rows) => sum + rows.length, 0);
+const rowsIn = (page) => Object.values(page.changes).reduce((sum, rows) => sum + rows.length, 0);
+
+// Lets a request leave, and the screen draw, before a long piece of work.
+const breathe = () => new Promise((resolve) => setTimeout(resolve));
 
 /** The loop: push, then pull; again after a save, every 30 s, or after a backoff. */
 export const createSyncService = ({ api, as, records, tables, clock, notify }) => {
@@ -23,8 +25,6 @@ export const createSyncService = ({ api, as, records, tables, clock, notify }) =
     syncedAt: tables.cursor()?.syncedAt ?? null,
   }));
 
-  // Half a pull could show a stay without its payments, so pages wait here for the last one.
-  let pages = [];
   let failures = 0;
   // Doubles each time that it runs out, so that a large page gets through a slow link in the end.
   let timeout = TIMEOUT_MS;
@@ -32,17 +32,20 @@ export const createSyncService = ({ api, as, records, tables, clock, notify }) =
   let [again, stopped] = [false, false];
 
   const pull = async (options) => {
-    for (let more = true; more;) {
-      const from = pages.at(-1) ?? tables.cursor();
+    const fetchAfter = (from) => {
       const params = from && { since: from.since, view: from.view };
-      const page = await api.get('/sync', { ...options, params, reply: REPLIES.page });
-      pages = page.reset ? [page] : [...pages, page];
-      ({ more } = page);
-      if (more) store.setState({ received: rowsIn(pages) });
+      return api.get('/sync', { ...options, params, reply: REPLIES.page });
+    };
+    let page = await fetchAfter(tables.position());
+    while (page.more) {
+      const current = page;
+      store.setState(({ received }) => ({ received: received + rowsIn(current) }));
+      // Each page is stored while the next is on its way.
+      const stored = breathe().then(() => tables.receive(current));
+      page = await fetchAfter(current).finally(() => stored);
     }
-    const whole = pages;
-    pages = [];
-    await records.land(whole, [...pusher.accepted]);
+    await tables.receive(page);
+    await records.land([...pusher.accepted]);
     pusher.accepted.clear();
     store.setState({ received: 0, syncedAt: clock.now() });
   };

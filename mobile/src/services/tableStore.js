@@ -112,30 +112,51 @@ export const openTables = async (storage, owner) => {
     await removeKeys(storage, await keysUnder(storage, prefix));
   }
   let hasLeftovers = true;
+  // Half a pull could show a stay without its payments, so nothing counts until the last page.
+  // Pages that replace the tables fill a new copy meanwhile; others wait in a list.
+  let incoming = null;
+
+  const writePieces = (written) =>
+    inGroups([...written.unsaved], async (group) => {
+      await storage.multiSet(
+        group.map((piece) => [keyOf(written.view, piece), written.textOf(piece)]),
+      );
+      for (const piece of group) written.unsaved.delete(piece);
+    });
 
   return {
     records: () => copy.records,
     cursor: () => cursor,
 
-    /** Takes in the pages of a whole pull, and says whether any row changed. */
-    take(pages, syncedAt) {
-      const { since, view } = pages.at(-1);
-      if (pages[0].reset) [copy, hasLeftovers] = [new Copy(view), true];
+    /** Where the next page starts: after the last one received, even if that pull broke off. */
+    position: () => incoming?.position ?? cursor,
+
+    async receive(page) {
+      if (page.reset) incoming = { fresh: new Copy(page.view), pages: [] };
+      incoming ??= { pages: [] };
+      incoming.position = { since: page.since, view: page.view };
+      if (!incoming.fresh) return void incoming.pages.push(page);
+      incoming.fresh.take(page);
+      // A new view has its own keys, so the old tables stay whole until the cursor moves.
+      // A failure here leaves the pieces unsaved, for `save` to try again and report.
+      if (page.more) await writePieces(incoming.fresh).catch(() => {});
+    },
+
+    /** Makes the pages received count, and says whether any row changed. */
+    take(syncedAt) {
+      const { fresh, pages, position } = incoming;
+      incoming = null;
+      if (fresh) [copy, hasLeftovers] = [fresh, true];
       for (const page of pages) copy.take(page);
-      const changed = pages[0].reset || copy.unsaved.size > 0;
       const pieceCounts = Object.fromEntries(
         TABLES.map((table) => [table, copy.pieces[table].length]),
       );
-      cursor = { since, view, pieceCounts, syncedAt };
-      return changed;
+      cursor = { ...position, pieceCounts, syncedAt };
+      return Boolean(fresh) || copy.unsaved.size > 0;
     },
 
-    /** A new view has its own keys, so the old tables stay whole until the cursor moves. */
     async save() {
-      await inGroups([...copy.unsaved], async (group) => {
-        await storage.multiSet(group.map((piece) => [keyOf(copy.view, piece), copy.textOf(piece)]));
-        for (const piece of group) copy.unsaved.delete(piece);
-      });
+      await writePieces(copy);
       await storage.setItem(cursorKey, JSON.stringify(cursor));
       if (!hasLeftovers) return;
       const isCurrent = (key) => key === cursorKey || key.startsWith(`${prefix}${copy.view}:`);
