@@ -16,7 +16,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|p-limit|yocto-queue))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation|p-limit|react-error-boundary|yocto-queue))',
   ],
 });
 

@@ -40,4 +40,5 @@ export const serve = async (settings) => {
   console.log(`Furnished Rentals is running. Open ${app.publicUrl()}`);
   if (!settings.DATABASE_URL) console.log(`Data is kept in ${settings.DATA_DIR}`);
   if (!settings.SMTP_URL) console.log('Sign-in mail is printed here.');
+  return app.publicUrl();
 };

@@ -2,12 +2,10 @@ import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 import envPaths from 'env-paths';
 import { z } from 'zod';
+import { isLoopback } from '../core/rules/addresses.js';
 
 /** A fault that the operator can mend, shown without a stack trace. */
 export class SetupError extends Error {}
-
-export const isLoopback = (host) =>
-  ['localhost', '::1', '[::1]'].includes(host) || (isIP(host) === 4 && host.startsWith('127.'));
 
 const wholeNumber = (least, most) => {
   const message = `must be a whole number from ${least} to ${most}`;

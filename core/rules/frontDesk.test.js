@@ -95,6 +95,7 @@ const checkOut = (typed) => {
     stay: stay(10, 15, { state: 'checked_in' }),
     typed: { ...MOVE_FORM, ...typed },
     ids: {},
+    paymentsAtFirst: payments,
     now,
     openedAt: now,
   };

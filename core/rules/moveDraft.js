@@ -1,5 +1,5 @@
 // A check-in or check-out as it is being typed: what it will do, and the changes that do it.
-import { paymentProblem, settlementOf, statementIn, usualAmount } from './balances.js';
+import { paymentProblem, settlementOf, statementIn, statementOf, usualAmount } from './balances.js';
 import * as field from './fields.js';
 import { datesOffer, entryTimeProblem, moveObstacle } from './frontDesk.js';
 import { readAmount, ZERO } from './money.js';
@@ -18,6 +18,7 @@ export const MOVE_FORM = {
   takeDates: false,
   takeTotal: false,
   settle: false,
+  deposit_in: null,
   deposit_used: null,
   payment: null,
   refund: null,
@@ -39,10 +40,14 @@ const momentOf = (typed, { now, openedAt }, { timezone, lastDay }) => {
   return { day, at: instantOf(`${day}T${time}`, timezone) };
 };
 
-/** One line for each kind of payment that settling could need, with what was typed or suggested. */
-const settlementLines = (statement, typed, currency) => {
+/** One line for each kind of payment that could go with the keys, with what was typed or suggested. */
+const settlementLines = (move, statement, typed, currency) => {
   const used = readOrZero(typed.deposit_used ?? statement.depositToUse, currency).amount ?? ZERO;
-  return Object.entries(settlementOf(statement, used))
+  const amounts =
+    move === 'check_in'
+      ? { payment: statement.due, deposit_in: statement.depositToTake }
+      : settlementOf(statement, used);
+  return Object.entries(amounts)
     .filter(([kind]) => usualAmount(statement, kind) || typed[kind] !== null)
     .map(([kind, suggested]) => ({
       kind,
@@ -51,7 +56,11 @@ const settlementLines = (statement, typed, currency) => {
     }));
 };
 
-export const draftMove = (records, { kind, stay, typed, ids, ...times }, organization) => {
+export const draftMove = (
+  records,
+  { kind, stay, typed, ids, paymentsAtFirst, ...times },
+  organization,
+) => {
   const { currency } = organization;
   const { day, at, problem } = momentOf(typed, times, organization);
   const obstacle = moveObstacle(records, kind, stay, day);
@@ -60,11 +69,19 @@ export const draftMove = (records, { kind, stay, typed, ids, ...times }, organiz
   const taken = { dates, total: dates && typed.takeTotal };
   const rebooking = dates && { ...offer.dates, total: taken.total ? offer.total : stay.total };
 
-  const entries = [{ damage_charge: readAmount(typed.damage_charge, currency).amount }];
-  const statementWith = (payments) =>
-    statementIn(records, { ...stay, ...rebooking }, { entries, payments });
-  const unsettled = statementWith([]);
-  const lines = typed.settle ? settlementLines(unsettled, typed, currency) : [];
+  const rebooked = { ...stay, ...rebooking };
+  const entries = obstacle
+    ? []
+    : [{ damage_charge: readAmount(typed.damage_charge, currency).amount }];
+  const statementWith = (payments) => statementIn(records, rebooked, { entries, payments });
+  // A payment that syncs in meanwhile changes the balance shown, never the cash being counted out.
+  const toSettle = statementOf(
+    rebooked,
+    [...records.where('log_entries', 'stay_id', stay.id), ...entries],
+    paymentsAtFirst,
+  );
+  const possible = obstacle ? [] : settlementLines(kind, toSettle, typed, currency);
+  const lines = typed.settle ? possible : [];
   const payments = lines.filter(({ amount }) => amount && amount !== ZERO);
 
   const changes = () => {
@@ -107,7 +124,7 @@ export const draftMove = (records, { kind, stay, typed, ids, ...times }, organiz
     offer,
     taken,
     lines,
-    unsettled: unsettled.balance !== ZERO || unsettled.depositHeld !== ZERO,
+    unsettled: possible.length > 0,
     statement: statementWith(payments),
     changes,
   };

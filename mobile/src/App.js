@@ -4,6 +4,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { useFonts } from 'expo-font';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -22,10 +23,18 @@ const FONTS = {
   MaterialDesignIcons,
 };
 
+const Crashed = ({ resetErrorBoundary }) => (
+  <BlockedScreen
+    title="This screen ran into a problem"
+    message="Everything that you saved is safe."
+    action={{ title: 'Back to the desk', onPress: resetErrorBoundary }}
+  />
+);
+
 /** `app` is the result of `startApp`. */
 const App = ({ app }) => {
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const { services, elsewhere, linkToken } = useStore(app.store);
+  const { services, elsewhere, linkToken, unsafe } = useStore(app.store);
   if (!fontsLoaded && !fontError) return null;
 
   return (
@@ -34,7 +43,9 @@ const App = ({ app }) => {
         <StatusBar barStyle="dark-content" />
         {services && (
           <SessionProvider services={services}>
-            <Gate linkToken={linkToken} onLinkDone={app.closeLink} />
+            <ErrorBoundary FallbackComponent={Crashed}>
+              <Gate linkToken={linkToken} onLinkDone={app.closeLink} />
+            </ErrorBoundary>
           </SessionProvider>
         )}
         {elsewhere && (
@@ -42,6 +53,12 @@ const App = ({ app }) => {
             title="The desk is open in another tab"
             message="One tab works at a time, so that no change is lost."
             action={{ title: 'Use it here', onPress: app.takeOver }}
+          />
+        )}
+        {unsafe && (
+          <BlockedScreen
+            title="This address is not secure"
+            message="The desk sends nothing over plain http. Ask your administrator for its https address."
           />
         )}
         <Dialog />

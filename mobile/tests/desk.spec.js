@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
@@ -16,18 +17,17 @@ const printed = jest.spyOn(console, 'log').mockImplementation(() => {});
 const inLastMail = (pattern) => pattern.exec(printed.mock.calls.at(-1)[0])[1];
 
 const tap = async (name) => {
-  const buttons = await screen.findAllByRole('button', { name });
+  const buttons = await screen.findAllByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(buttons.at(-1)));
 };
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const chooseDay = async (label, day) => {
-  if (Platform.OS === 'android') await tap(new RegExp(`^${label}:`));
-  const picker =
-    Platform.OS === 'ios'
-      ? screen.getByLabelText(label)
-      : screen.UNSAFE_getByType('DateTimePicker');
-  fireEvent(picker, 'valueChange', {}, new Date(`${day}T12:00`));
+  const choice = [{}, new Date(`${day}T12:00`)];
+  if (Platform.OS === 'ios')
+    return fireEvent(screen.getByLabelText(label), 'valueChange', ...choice);
+  await tap(new RegExp(`^${label}:`));
+  return act(() => DateTimePickerAndroid.open.mock.calls.at(-1)[0].onValueChange(...choice));
 };
 
 let app;
@@ -65,6 +65,8 @@ test('sign in, book a stay, check in, and find it after a restart without a netw
   expect(screen.getByLabelText('Agreed total')).toHaveDisplayValue('240.00');
   await tap('Save and check in');
   await type('Keys handed over', '2');
+  await tap('Close');
+  await tap('Keep editing');
   await tap('Confirm check-in');
 
   expect(await screen.findByText('Checked in')).toBeOnTheScreen();

@@ -15,7 +15,7 @@ export const authRoutes = (app, { codes, passwords, sessions, mail }) => {
   app.post('/auth/magic-link/redeem', OPEN, ({ body, ip }) =>
     body?.token === undefined
       ? codes.redeemCode(parseOrRefuse(REQUESTS.redeemCode, body), ip)
-      : codes.redeemLink(parseOrRefuse(REQUESTS.redeemLink, body).token),
+      : codes.redeemLink(parseOrRefuse(REQUESTS.redeemLink, body).token, ip),
   );
 
   app.post('/auth/refresh', OPEN, ({ body }) =>

@@ -1,7 +1,7 @@
 import nodemailer from 'nodemailer';
+import { isLoopback } from '../../core/rules/addresses.js';
 import { Refusal } from '../../core/rules/refusal.js';
 import { SIGN_IN } from '../../core/rules/signIn.js';
-import { isLoopback } from '../settings.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
 

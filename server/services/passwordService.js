@@ -41,10 +41,11 @@ export const createPasswordService = ({ db, now, throttle, sessions }) => {
     db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 
   return {
-    async signIn({ email, password }, address) {
-      await throttle.spend('guessesPerAddress', address);
+    async signIn({ email, password }, client) {
+      await throttle.spend('guessesPerClient', client);
       const user = await findUser(email);
       if (!(await matches(email, user?.password_hash, password))) throw wrongCredentials();
+      await throttle.giveBack('guessesPerClient', client);
       const session = await sessions.start(user.id, { proved: false });
       // A change of password during the slow check must end this session too.
       if ((await findUser(email))?.password_hash === user.password_hash) return session;

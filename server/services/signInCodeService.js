@@ -7,7 +7,7 @@ export const createSignInCodeService = ({ db, now, tokens, throttle, mail, sessi
   const linkHash = (token) => tokens.digest('link', token);
 
   /** Deleting the row is what uses it up, so of two requests only one can succeed. */
-  const redeem = async (match) => {
+  const redeem = async (match, client) => {
     const used = await db
       .deleteFrom('sign_in_codes')
       .where((eb) => eb.and(match))
@@ -26,12 +26,13 @@ export const createSignInCodeService = ({ db, now, tokens, throttle, mail, sessi
     // The owner of the mailbox is here, so earlier tries no longer count against them.
     await throttle.clear('passwordsPerEmail', email);
     await throttle.clear('mailsPerEmail', email);
+    await throttle.giveBack('mailsPerClient', client);
     return sessions.start(user.id, { proved: true });
   };
 
   return {
-    async send(email, address) {
-      await throttle.spend('mailsPerAddress', address);
+    async send(email, client) {
+      await throttle.spend('mailsPerClient', client);
       await throttle.spend('mailsPerEmail', email);
       const code = String(randomInt(10 ** SIGN_IN.codeDigits)).padStart(SIGN_IN.codeDigits, '0');
       const token = linkToken(email, randomBytes(32).toString('base64url'));
@@ -51,10 +52,10 @@ export const createSignInCodeService = ({ db, now, tokens, throttle, mail, sessi
     },
 
     // Wrong codes leave the link usable, or a stranger's guesses could lock its owner out.
-    redeemLink: (token) => redeem({ link_hash: linkHash(token) }),
+    redeemLink: (token, client) => redeem({ link_hash: linkHash(token) }, client),
 
-    async redeemCode({ email, code }, address) {
-      await throttle.spend('guessesPerAddress', address);
+    async redeemCode({ email, code }, client) {
+      await throttle.spend('guessesPerClient', client);
       const allowed = await db
         .updateTable('sign_in_codes')
         .set((eb) => ({ tries: eb('tries', '+', 1) }))
@@ -63,7 +64,9 @@ export const createSignInCodeService = ({ db, now, tokens, throttle, mail, sessi
         .returning('email')
         .executeTakeFirst();
       if (!allowed) throw wrongCode();
-      return redeem({ email, code_hash: codeHash(email, code) });
+      const session = await redeem({ email, code_hash: codeHash(email, code) }, client);
+      await throttle.giveBack('guessesPerClient', client);
+      return session;
     },
   };
 };

@@ -5,31 +5,30 @@ const MINUTE = 60_000;
 
 const THROTTLES = {
   passwordsPerEmail: { most: 10, window: 15 * MINUTE },
-  mailsPerEmail: { most: 5, window: 15 * MINUTE },
-  guessesPerAddress: { most: 200, window: 15 * MINUTE, byAddress: true },
-  mailsPerAddress: { most: 100, window: 15 * MINUTE, byAddress: true },
+  mailsPerEmail: { most: 5, window: 15 * MINUTE, advice: 'Or open the link in the newest email.' },
+  // A sign-in that succeeds is given back, so a busy desk behind one address never meets these.
+  guessesPerClient: { most: 200, window: 15 * MINUTE },
+  mailsPerClient: { most: 600, window: 15 * MINUTE },
   invitationsPerOrganization: { most: 200, window: 24 * 60 * MINUTE },
 };
 
-export const tooMany = (waitMs) =>
+export const tooMany = (waitMs, advice = '') =>
   new Refusal(
     'too_many',
-    `Too many tries. Wait ${countOf(Math.ceil(waitMs / MINUTE), 'minute')}.`,
+    `Too many tries. Wait ${countOf(Math.ceil(waitMs / MINUTE), 'minute')}. ${advice}`.trim(),
     {
       retry_after: Math.ceil(waitMs / 1000),
     },
   );
 
 /** Counts tries in the database, so that limits hold across processes and restarts. */
-export const createThrottleService = ({ settings, db, now, tokens }) => {
+export const createThrottleService = ({ db, now, tokens }) => {
   const keyOf = (name, subject) => tokens.digest(name, subject);
 
   return {
     /** Counts first and asks after, so that tries made together cannot slip past the limit. */
     async spend(name, subject) {
-      const { most, window, byAddress } = THROTTLES[name];
-      // On a local server everyone has the same address.
-      if (byAddress && settings.local) return;
+      const { most, window, advice } = THROTTLES[name];
       const time = now();
       const fresh = { count: 1, expires_at: time + window };
       const unlessLapsed = (eb, column, value) =>
@@ -45,7 +44,16 @@ export const createThrottleService = ({ settings, db, now, tokens }) => {
         )
         .returning(['count', 'expires_at'])
         .executeTakeFirst();
-      if (count > most) throw tooMany(expires_at - time);
+      if (count > most) throw tooMany(expires_at - time, advice);
+    },
+
+    async giveBack(name, subject) {
+      await db
+        .updateTable('attempts')
+        .set((eb) => ({ count: eb('count', '-', 1) }))
+        .where('key', '=', keyOf(name, subject))
+        .where('count', '>', 0)
+        .execute();
     },
 
     async clear(name, subject) {

@@ -163,9 +163,11 @@ test('units and residences are cleaned, maintained, archived, restored and delet
 
   await phone.tap('Edit residence');
   await phone.lacks('Delete residence');
+  await phone.fill({ Notes: 'Closed for roof works' });
   await phone.tap('Archive');
   await phone.tap('Archive');
   await phone.sees('Archived');
+  await phone.sees('Closed for roof works');
   await phone.back();
   await phone.tap('Show archived (1)');
   await phone.tap(/^Harbor View/);
@@ -182,4 +184,73 @@ test('units and residences are cleaned, maintained, archived, restored and delet
   await expect
     .poll(() => harbor.stored('units'))
     .toMatchObject([{ label: 'A1', status: 'maintenance' }]);
+});
+
+test('a walk-in is booked, checked in and paid in 10 taps', async ({ phone, harbor }) => {
+  await harbor.addUnit('A2');
+  await phone.signIn(harbor.admin);
+  await phone.context.setOffline(true);
+  phone.taps = 0;
+  await newStay(phone);
+  await phone.fill({ 'Check-out date': day(2) });
+  await phone.pick('Unit', /^A2/);
+  await phone.tap('New tenant');
+  await phone.page.keyboard.type('Awa Sow');
+  await phone.tap('Save and check in');
+  await phone.tap(/^Take payment now/, 'checkbox');
+  await phone.tap('Confirm check-in');
+  await phone.statementShows({ Paid: '160.00', Balance: '0.00' });
+  // A phone's date dialog takes one tap more than this browser's field.
+  expect(phone.taps + 1).toBe(10);
+});
+
+test('a double tap on a stay’s page commits nothing on the next one', async ({ phone, harbor }) => {
+  const stay = await harbor.book(day(), day(3), { deposit: '100' });
+  await phone.signIn(harbor.admin);
+  await phone.open(stay);
+  for (const [opener, commit] of [
+    ['Cancel stay', 'Cancel this stay'],
+    ['Take deposit', 'Save'],
+  ]) {
+    // Both in one script, so that a slow machine cannot stretch the gap between them.
+    await phone.control(opener).evaluate(async (button, title) => {
+      button.click();
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      [...document.querySelectorAll('button')].find((each) => each.textContent === title).click();
+    }, commit);
+    await expect(phone.control(commit)).toBeEnabled();
+    await phone.back();
+  }
+  await phone.sees('Booked');
+  await phone.statementShows({ 'Deposit held': '0.00' });
+});
+
+test('what is on a form holds still: a chosen departure, a suggested amount', async ({
+  phone,
+  harbor,
+}) => {
+  const stay = await harbor.book(day(), day(9));
+  await phone.signIn(harbor.admin);
+  await phone.open(stay);
+  await phone.tap('Edit stay');
+  await phone.fill({ 'Check-in date': day(20) });
+  await expect(phone.field('Check-out date')).toHaveValue(day(21));
+  await phone.fill({ 'Check-in date': day(2) });
+  await expect(phone.field('Check-out date')).toHaveValue(day(9));
+  await phone.tap('Save');
+
+  await phone.tap('Add payment');
+  await harbor.admin.add('payments', { stay_id: stay.id, amount: '100', paid_on: day() });
+  await phone.context.setOffline(true);
+  await phone.context.setOffline(false);
+  await phone.sees('This stay has just changed on another device');
+  await expect(phone.field('Amount')).toHaveValue('240.00');
+  await phone.back();
+
+  await phone.tap('Cancel stay');
+  await phone.tap('Cancel this stay');
+  await phone.tap('Change fee');
+  await phone.fill({ 'Fee to keep': '20' });
+  await phone.tap('Save the fee');
+  await phone.statementShows({ 'Refund due': '80.00' });
 });

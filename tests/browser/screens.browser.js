@@ -1,7 +1,7 @@
 // Visits every screen, full, empty and offline, and has axe look at each.
 import { DEMO_PASSWORD, seedOrganization } from '../../demo/seed.js';
 import { someEmail } from '../support/harbor.js';
-import { test } from './fixtures.js';
+import { day, expect, test } from './fixtures.js';
 
 const SIZES = [
   { width: 390, height: 844 },
@@ -136,3 +136,40 @@ for (const viewport of SIZES) {
     await phone.inspect('sign-in-waiting');
   });
 }
+
+/** In the page: doubles every font, as a phone's largest text setting does. */
+const doubleText = () => {
+  for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+    for (const name of ['fontSize', 'lineHeight']) {
+      if (style?.[name]?.endsWith('px')) style[name] = `${2 * parseFloat(style[name])}px`;
+    }
+  }
+};
+
+test('the core job at 360x640 with text at 200%, and with the keyboard up', async ({
+  newPhone,
+  harbor,
+}) => {
+  await harbor.book(day(), day(3), { deposit: '100' });
+  const phone = await newPhone({ viewport: SIZES[1] });
+  await phone.signIn(harbor.admin);
+  await phone.page.evaluate(doubleText);
+  await phone.inspect('large-dashboard');
+  await phone.tab('Stays');
+  await phone.inspect('large-stays');
+  await phone.tap(/^Céline/);
+  await phone.inspect('large-stay');
+  await phone.tap('Check in');
+  await phone.tap(/^Take payment now/, 'checkbox');
+  await phone.inspect('large-check-in');
+  await phone.tap('Confirm check-in');
+
+  await phone.page.setViewportSize({ width: 360, height: 360 });
+  await phone.tap('Check out');
+  await phone.field('Damage charge').click();
+  await phone.page.keyboard.type('20');
+  await expect(phone.field('Damage charge')).toBeInViewport({ ratio: 0.9 });
+  await phone.inspect('large-keyboard');
+  await phone.tap('Confirm check-out');
+  await phone.statementShows({ Balance: '20.00' });
+});

@@ -8,6 +8,7 @@ const emailOf = (user) => user.session.user.email;
 
 const payOffline = async (phone, stay) => {
   await phone.open(stay);
+  await phone.statementShows({ Balance: '240.00' });
   await phone.installed();
   await phone.context.setOffline(true);
   await phone.pay('Add payment', '100');

@@ -5,7 +5,7 @@ const june = (date) => `2026-06-${String(date).padStart(2, '0')}`;
 
 /*
  * Worked out beforehand, at 80 a night:
- *   Awa     8th–11th, extended to the 13th: 400, paid 100 and 300; deposit of 100 returned.   0.00
+ *   Awa     8th–11th, extended to the 13th: 400, paid 100 and 200; deposit of 100 used.        0.00
  *   Céline  no-show for 9th–12th, paid 100, fee 40, refunded 60.                              0.00
  *   Bruno   9th–14th for 400, paid; leaves on the 11th: 160 + damage 20, refunded 220.        0.00
  *   Dana    12th–14th for 160, checked in by mistake, then for real; paid 60.               100.00
@@ -62,7 +62,10 @@ test('a week at the desk ends on the balances worked out beforehand', async ({
   await phone.statementShows({ Balance: '140.00', 'Deposit held': '100.00' });
 
   await morningOf(9, 'Upcoming');
-  await counting('check-in', async () => {
+  await phone.tap('Past', 'radio');
+  await phone.tab('More');
+  await counting('check-in, from another tab', async () => {
+    await phone.tab('Stays');
     await phone.tap('Check in Bruno Keita');
     await phone.tap('Confirm check-in');
   });
@@ -123,11 +126,13 @@ test('a week at the desk ends on the balances worked out beforehand', async ({
   await phone.pay('Add payment', '60');
   await phone.statementShows({ Balance: '100.00' });
 
-  await morningOf(13, 'In house');
-  await counting('check-out, settled', async () => {
+  await morningOf(13, 'Upcoming');
+  await phone.tab('More');
+  await counting('check-out, settled, from another tab', async () => {
+    await phone.tab('Stays');
+    await phone.tap('In house', 'radio');
     await phone.tap('Check out Awa Sow');
     await phone.tap(/^Settle up now/, 'checkbox');
-    await phone.fill({ 'Deposit used': '0' });
     await phone.tap('Confirm check-out');
   });
   await phone.tap('Past', 'radio');
@@ -147,13 +152,13 @@ test('a week at the desk ends on the balances worked out beforehand', async ({
     'walk-in': 9,
     deposit: 2,
     'part payment': 3,
-    'check-in': 2,
+    'check-in, from another tab': 3,
     'full payment': 2,
     'no-show': 3,
     refund: 2,
     extension: 4,
     'early departure with damage and refund': 5,
     undo: 2,
-    'check-out, settled': 4,
+    'check-out, settled, from another tab': 5,
   });
 });

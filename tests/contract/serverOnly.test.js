@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '../../core/rules/limits.js';
-import { ApiUser, removal } from '../../demo/apiUser.js';
+import { ApiUser, removal, signInMailIn } from '../../demo/apiUser.js';
 import { DAY, dumpOf, MINUTE, startServer } from '../support/backends.js';
 import { openHarbor } from '../support/harbor.js';
 import { answered, refused } from './eachBackend.js';
@@ -41,6 +41,29 @@ withHarbor('a mailbox cannot be flooded', async ({ server, post }) => {
   server.time.now += 15 * MINUTE;
   await answered(ask(), 202);
 });
+
+withHarbor('one client may sign in all day, but not guess all day', async ({ server, post }) => {
+  for (let count = 0; count < 210; count += 1)
+    await ApiUser.signUp(server, `guest${count % 7}@example.com`);
+  const guess = (index) =>
+    post('/auth/magic-link/redeem', { email: `other${index}@example.com`, code: '12345678' });
+  for (let count = 0; count < 200; count += 1) await refused(guess(count), '401 wrong_code');
+  await refused(guess(200), '429 too_many');
+});
+
+withHarbor(
+  'a stranger who uses up every limit cannot lock an owner out',
+  async ({ server, post, email }) => {
+    for (let count = 0; count < 12; count += 1) {
+      await post('/auth/magic-link', { email });
+      await post('/auth/sign-in', { email, password: 'a guess' });
+      await post('/auth/magic-link/redeem', { email, code: '00000000' });
+    }
+    await answered(
+      post('/auth/magic-link/redeem', { token: signInMailIn(server.readMail(), email).token }),
+    );
+  },
+);
 
 withHarbor('common passwords are refused', async ({ admin, email }) => {
   for (const password of [

@@ -2,7 +2,7 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { watchNetwork } from '../services/network';
-import { dialogStore } from '../utils/dialogs';
+import { dropQuestion } from '../utils/dialogs';
 import { hideToast } from '../utils/toasts';
 
 const SessionContext = createContext(null);
@@ -32,7 +32,7 @@ export const SessionProvider = ({ services, children }) => {
   const userId = state.session?.user.id;
   useEffect(
     () => () => {
-      dialogStore.getState().question?.answer(false);
+      dropQuestion();
       hideToast();
     },
     [userId],

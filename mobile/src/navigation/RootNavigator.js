@@ -26,6 +26,7 @@ import StayFormScreen from '../screens/stays/StayFormScreen';
 import StayScreen from '../screens/stays/StayScreen';
 import TenantFormScreen from '../screens/tenants/TenantFormScreen';
 import TenantScreen from '../screens/tenants/TenantScreen';
+import { dropQuestion } from '../utils/dialogs';
 import { HEADER, NAVIGATION_THEME, withBanner } from './chrome';
 import { LINKING } from './linking';
 import TabsNavigator from './TabsNavigator';
@@ -144,7 +145,7 @@ const RootNavigator = () => {
   return (
     <RecordsProvider desk={state.desk}>
       <NavigationContainer theme={NAVIGATION_THEME} linking={LINKING}>
-        <Stack.Navigator screenOptions={HEADER}>
+        <Stack.Navigator screenOptions={HEADER} screenListeners={{ blur: dropQuestion }}>
           <Stack.Group navigationKey={owner}>{screensFor(state)}</Stack.Group>
         </Stack.Navigator>
       </NavigationContainer>

@@ -8,7 +8,14 @@ import { claimStorage } from './soleWindow';
 
 /** Runs the services on this device, for as long as this window is the active one. */
 export const startApp = ({ notify }) => {
-  const store = createStore(() => ({ services: null, elsewhere: false, linkToken: null }));
+  const backend = findBackend();
+  const store = createStore(() => ({
+    services: null,
+    elsewhere: false,
+    linkToken: null,
+    unsafe: !backend,
+  }));
+  if (!backend) return { store };
 
   const letGo = () => {
     store.getState().services?.sessions.stop();
@@ -24,7 +31,7 @@ export const startApp = ({ notify }) => {
           storage: deviceStorage,
           newId: randomUUID,
           notify,
-          ...findBackend(),
+          ...backend,
         });
         services.sessions.open();
         store.setState({ services, elsewhere: false });

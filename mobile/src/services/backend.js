@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
+import { isSafeApiAddress } from '../../../core/rules/addresses.js';
 
-/** Where the API is. The web build is served by the API itself. */
+/** Where the API is, or null if it could only be reached in the clear. The API serves the web build. */
 export const findBackend = () => {
   // Release builds drop this branch, and the stand-in with it.
   if (__DEV__ && process.env.EXPO_PUBLIC_STAND_IN === '1') {
@@ -10,5 +11,7 @@ export const findBackend = () => {
     globalThis.standIn ??= createStandIn({ newId: randomUUID, print: console.log });
     return { transport: globalThis.standIn.transport };
   }
-  return { baseURL: Platform.OS === 'web' && !__DEV__ ? '' : Constants.expoConfig.extra.apiUrl };
+  const baseURL =
+    Platform.OS === 'web' && !__DEV__ ? location.origin : Constants.expoConfig.extra.apiUrl;
+  return isSafeApiAddress(baseURL, { development: __DEV__ }) ? { baseURL } : null;
 };

@@ -61,7 +61,10 @@ export const planAction = (changes, desk) => {
     const current = shown.get(table, id);
     if (!current && remove) return [];
     if (!current && change.before) {
-      throw new Refusal('not_found', `This ${NOUNS[table]} was deleted elsewhere.`);
+      throw new Refusal(
+        'not_found',
+        `This ${NOUNS[table]} was deleted, or is no longer in your residences.`,
+      );
     }
     const earlier = stuckOn(desk.stuck, id);
     const edits = remove ? {} : fieldsToSend(change, current, desk.context.lastDay);

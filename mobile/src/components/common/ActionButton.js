@@ -19,6 +19,7 @@ const ActionButton = ({
   small,
   busy,
   disabled,
+  inert,
   style,
   ...rest
 }) => {
@@ -26,7 +27,7 @@ const ActionButton = ({
   const boxed = !/link/i.test(variant);
   return (
     <Tappable
-      disabled={disabled || busy}
+      disabled={disabled || busy || inert}
       style={[
         styles.button,
         boxed && styles.boxed,

@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { type } from '../../utils/theme';
 
 const HEADINGS = ['title', 'section'];
@@ -7,9 +7,11 @@ const AppText = ({ variant = 'body', color, style, ...rest }) => (
   <Text
     role={HEADINGS.includes(variant) ? 'heading' : undefined}
     aria-level={HEADINGS.includes(variant) ? 2 : undefined}
-    style={[type[variant], color && { color }, style]}
+    style={[styles[variant], color && { color }, style]}
     {...rest}
   />
 );
+
+const styles = StyleSheet.create({ ...type });
 
 export default AppText;

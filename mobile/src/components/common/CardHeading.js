@@ -1,16 +1,20 @@
+import { StyleSheet } from 'react-native';
 import AppText from './AppText';
-import Row, { Fill } from './Row';
+import Row from './Row';
 
-/** A card's title, with pills or a figure at the right. */
+/** A card's title, with its pills at the right, or below if they do not fit there. */
 const CardHeading = ({ title, children }) => (
-  <Row>
-    <Fill>
-      <AppText variant="cardTitle" numberOfLines={2}>
-        {title}
-      </AppText>
-    </Fill>
+  <Row wrap style={styles.row}>
+    <AppText variant="cardTitle" numberOfLines={3} style={styles.title}>
+      {title}
+    </AppText>
     {children}
   </Row>
 );
+
+const styles = StyleSheet.create({
+  row: { rowGap: 4 },
+  title: { flexGrow: 1, flexShrink: 1 },
+});
 
 export default CardHeading;

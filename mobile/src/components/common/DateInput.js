@@ -1,7 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { showDay } from '../../../../core/rules/days.js';
 import { colors } from '../../utils/theme';
@@ -24,18 +23,14 @@ const MODES = {
 };
 
 const DateInput = ({ label, mode, value, wrong, onChange }) => {
-  const [open, setOpen] = useState(false);
   const { icon, pattern, show, toISO } = MODES[mode];
   const picker = {
     mode,
     value: parseISO(toISO(value)),
-    onValueChange: (event, date) => {
-      setOpen(false);
-      onChange(format(date, pattern));
-    },
+    onValueChange: (event, date) => onChange(format(date, pattern)),
   };
 
-  // iOS draws its own button and pop-over; Android shows a dialog while the picker is mounted.
+  // iOS draws its own button and pop-over; Android has a dialog.
   if (Platform.OS === 'ios') {
     return (
       <DateTimePicker
@@ -49,16 +44,13 @@ const DateInput = ({ label, mode, value, wrong, onChange }) => {
     );
   }
   return (
-    <>
-      <PickerButton
-        label={label}
-        text={show(value)}
-        icon={icon}
-        wrong={wrong}
-        onPress={() => setOpen(true)}
-      />
-      {open && <DateTimePicker {...picker} onDismiss={() => setOpen(false)} />}
-    </>
+    <PickerButton
+      label={label}
+      text={show(value)}
+      icon={icon}
+      wrong={wrong}
+      onPress={() => DateTimePickerAndroid.open(picker)}
+    />
   );
 };
 

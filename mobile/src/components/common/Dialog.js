@@ -1,9 +1,21 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { dialogStore } from '../../utils/dialogs';
 import { colors, radii, space } from '../../utils/theme';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
+import CommitButton from './CommitButton';
+
+// iOS will not present a Modal from the root while a sheet's screen is up.
+const Layer = ({ children, ...modal }) =>
+  Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
+  ) : (
+    <Modal transparent statusBarTranslucent {...modal}>
+      {children}
+    </Modal>
+  );
 
 /** Shows the question put by `ask`. React Native's own Alert does nothing in a browser. */
 const Dialog = () => {
@@ -11,15 +23,15 @@ const Dialog = () => {
   if (!question) return null;
   const { title, message, yes, no = 'Cancel', danger, answer } = question;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Layer aria-label={title} onRequestClose={() => answer(false)}>
       <View style={styles.scrim}>
         <View style={styles.box}>
-          <AppText variant="section">{title}</AppText>
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.text}>
+            <AppText variant="section">{title}</AppText>
             <AppText>{message}</AppText>
           </ScrollView>
           {yes ? (
-            <ActionButton
+            <CommitButton
               title={yes}
               variant={danger ? 'danger' : 'primary'}
               onPress={() => answer(true)}
@@ -28,7 +40,7 @@ const Dialog = () => {
           <ActionButton title={no} variant="outline" onPress={() => answer(false)} />
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 };
 
@@ -49,6 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.notice,
     backgroundColor: colors.card,
   },
+  text: { gap: 12 },
 });
 
 export default Dialog;

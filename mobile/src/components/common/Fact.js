@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Row from './Row';
 
-/** A label and its value on one line, or nothing without a value. */
+/** A label and its value, on one line if they fit, or nothing without a value. */
 const Fact = ({ label, value, strong }) =>
   (value ?? '') === '' ? null : (
-    <Row spread top>
+    <Row wrap style={styles.row}>
       <AppText variant={strong ? 'cardTitle' : 'meta'} style={styles.label}>
         {label}
       </AppText>
@@ -16,8 +16,9 @@ const Fact = ({ label, value, strong }) =>
   );
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  row: { rowGap: 0 },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
 
 export default Fact;

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 import { ask } from '../../utils/dialogs';
+import { useUnloadGuard } from './useUnloadGuard';
 
 const QUESTION = {
   title: 'Discard your changes?',
@@ -14,6 +15,7 @@ const QUESTION = {
 const LeaveGuard = ({ form }) => {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.fields.control });
+  useUnloadGuard(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (form.isFinished() || (await ask(QUESTION))) navigation.dispatch(data.action);
   });

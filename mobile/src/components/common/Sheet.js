@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii } from '../../utils/theme';
+import { useArmed } from './useArmed';
 
 const SNAP_POINTS = ['94%'];
 const QUICKLY = { duration: 150 };
@@ -10,20 +11,28 @@ const QUICKLY = { duration: 150 };
 // The library's own background is announced as a slider.
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 
-/** A bottom sheet that fills its own transparent screen. It closes by going back, so forms can ask first. */
-const Sheet = ({ children }) => {
+const Scrim = () => {
   const navigation = useNavigation();
   return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      disabled={!useArmed()}
+      style={styles.scrim}
+      onPress={() => navigation.goBack()}
+    />
+  );
+};
+
+/** A bottom sheet that fills its own transparent screen. It closes by going back, so forms can ask first. */
+const Sheet = ({ children }) => {
+  const { top } = useSafeAreaInsets();
+  return (
     <View style={styles.screen}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={styles.scrim}
-        onPress={() => navigation.goBack()}
-      />
+      <Scrim />
       <BottomSheet
         snapPoints={SNAP_POINTS}
-        topInset={useSafeAreaInsets().top}
+        topInset={top}
         enableDynamicSizing={false}
         overDragResistanceFactor={0}
         containerStyle={styles.container}

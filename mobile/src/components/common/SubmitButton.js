@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { colors } from '../../utils/theme';
-import ActionButton from './ActionButton';
 import AppText from './AppText';
+import CommitButton from './CommitButton';
 import Notice from './Notice';
 
 // The field at fault may have scrolled out of sight.
@@ -17,7 +17,7 @@ const SubmitButton = ({ form: { problem, busy, fields }, ...button }) => (
   <>
     {problem?.inFields && <FieldsAtFault control={fields.control} />}
     {problem?.message ? <Notice tone="alert" title={problem.message} /> : null}
-    <ActionButton busy={busy} {...button} />
+    <CommitButton busy={busy} {...button} />
   </>
 );
 

@@ -5,21 +5,21 @@ import { ask } from '../../utils/dialogs';
 import ActionButton from '../common/ActionButton';
 
 /** Archive, restore and delete, at the foot of a residence's or a unit's form. */
-const ArchiveActions = ({ table, view, recordForm: { form, id, commit } }) => {
+const ArchiveActions = ({ table, view, valuesOf, recordForm: { form, id, commit, changeOf } }) => {
   const navigation = useNavigation();
   const row = view.shown.get(table, id);
   if (!row) return null;
   const noun = NOUNS[table];
 
-  const handleArchive = form.submit(async () => {
+  const handleArchive = form.submit(async (typed) => {
+    const change = changeOf({ ...valuesOf(typed), archived: !row.archived });
     const question = {
       title: `Archive this ${noun}?`,
       message:
         'It leaves the pickers and the occupancy figures. Its stays and revenue are kept, and you can restore it.',
       yes: 'Archive',
     };
-    if (row.archived || (await ask(question)))
-      await commit([{ table, id, values: { archived: !row.archived } }]);
+    if (row.archived || (await ask(question))) await commit([change]);
   });
 
   const handleDelete = form.submit(async () => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { PAYMENT_EFFECTS } from '../../../../core/rules/balances.js';
 import { draftMove, MOVE_FORM } from '../../../../core/rules/moveDraft.js';
 import { entryOf } from '../../../../core/rules/stays.js';
 import { wallTime } from '../../../../core/rules/zones.js';
@@ -28,18 +29,18 @@ const MoveForm = ({ kind, stay, view }) => {
   const { counted, currency, timezone } = view;
   const { newId, clock } = useSession();
   const { form, id, commit } = useRecordForm(view, 'log_entries', undefined, () => MOVE_FORM);
-  const [ids] = useState(() => ({
-    entry: id,
-    deposit_used: newId(),
-    payment: newId(),
-    refund: newId(),
-    deposit_out: newId(),
+  const [opening] = useState(() => ({
+    ids: {
+      entry: id,
+      ...Object.fromEntries(Object.keys(PAYMENT_EFFECTS).map((each) => [each, newId()])),
+    },
+    openedAt: clock.now(),
+    paymentsAtFirst: [...counted.where('payments', 'stay_id', stay.id)],
   }));
-  const [openedAt] = useState(clock.now);
+  const { openedAt } = opening;
   const [today, time] = wallTime(openedAt, timezone).split('T');
 
-  const draftAt = (typed, now) =>
-    draftMove(counted, { kind, stay, typed, ids, now, openedAt }, view);
+  const draftAt = (typed, now) => draftMove(counted, { kind, stay, typed, now, ...opening }, view);
   const typed = form.fields.watch();
   const draft = draftAt(typed, openedAt);
   const leaving = kind === 'check_out';
@@ -66,7 +67,7 @@ const MoveForm = ({ kind, stay, view }) => {
         }
       >
         {draft.obstacle && !form.busy && (
-          <ObstacleNotice obstacle={draft.obstacle} stay={stay} view={view} />
+          <ObstacleNotice obstacle={draft.obstacle} stay={stay} view={view} inSheet />
         )}
         {!leaving && counted.get('units', stay.unit_id).status === 'cleaning' && (
           <Notice
@@ -112,20 +113,16 @@ const MoveForm = ({ kind, stay, view }) => {
           placeholder="0.00"
           Input={SheetInput}
         />
-        {leaving && (
-          <>
-            {(draft.unsettled || typed.settle) && (
-              <SettleUp
-                form={form}
-                settling={typed.settle}
-                lines={draft.lines}
-                currency={currency}
-                Input={SheetInput}
-              />
-            )}
-            <StatementCard stay={stay} statement={draft.statement} currency={currency} />
-          </>
+        {draft.unsettled && (
+          <SettleUp
+            form={form}
+            kind={kind}
+            settling={typed.settle}
+            lines={draft.lines}
+            currency={currency}
+          />
         )}
+        {leaving && <StatementCard stay={stay} statement={draft.statement} currency={currency} />}
         <TextField
           name="condition_notes"
           kind="notes"

@@ -3,7 +3,7 @@ import { guestName } from '../../utils/display';
 import Notice from '../common/Notice';
 
 /** Why a check-in or check-out cannot happen yet, with the way past it if there is one. */
-const ObstacleNotice = ({ obstacle: { message, guest, inMaintenance }, stay, view }) => {
+const ObstacleNotice = ({ obstacle: { message, guest, inMaintenance }, stay, view, inSheet }) => {
   const navigation = useNavigation();
   return (
     <Notice
@@ -16,7 +16,7 @@ const ObstacleNotice = ({ obstacle: { message, guest, inMaintenance }, stay, vie
         },
         inMaintenance && {
           title: 'Open the unit',
-          onPress: () => navigation.push('Unit', { id: stay.unit_id }),
+          onPress: () => navigation[inSheet ? 'replace' : 'push']('Unit', { id: stay.unit_id }),
         },
       ]}
     />

@@ -34,6 +34,10 @@ const StayActions = ({ stay, statement, view }) => {
       title: 'Cancel stay',
       onPress: () => navigation.push('CancelStay', { id }),
     },
+    stay.state === 'cancelled' && {
+      title: 'Change fee',
+      onPress: () => navigation.push('CancelStay', { id }),
+    },
   ].filter(Boolean);
 
   return (

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { searchTenants } from '../../../../core/rules/lists.js';
@@ -14,6 +14,7 @@ const MOST_OPTIONS = 50;
 /** Picks a tenant, or takes a new one's name and phone. `newId` is the id that a new one gets. */
 const TenantField = ({ form, view, newId }) => {
   const tenantId = useWatch({ name: 'tenant_id' });
+  const [startedNew] = useState(tenantId === newId);
   const { set } = form;
 
   const findTenants = useCallback(
@@ -55,7 +56,7 @@ const TenantField = ({ form, view, newId }) => {
   }
   return (
     <View style={styles.fields}>
-      <TextField name="full_name" kind="name" label="Tenant name" />
+      <TextField name="full_name" kind="name" label="Tenant name" autoFocus={!startedNew} />
       <View>
         <TextField name="phone" kind="phone" label="Tenant phone" />
         {view.shown.all('tenants').length > 0 && (

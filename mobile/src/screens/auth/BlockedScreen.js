@@ -2,11 +2,11 @@ import AuthHeading from '../../components/auth/AuthHeading';
 import ActionButton from '../../components/common/ActionButton';
 import Page from '../../components/common/Page';
 
-/** Stands in for the whole app when it cannot use the device's storage. */
+/** Stands in for the whole app when it cannot go on. */
 const BlockedScreen = ({ title, message, action }) => (
   <Page form centred>
     <AuthHeading title={title} message={message} />
-    <ActionButton {...action} />
+    {action && <ActionButton {...action} />}
   </Page>
 );
 

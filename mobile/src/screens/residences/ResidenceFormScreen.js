@@ -13,9 +13,8 @@ const ResidenceFormScreen = ({ navigation, route: { params = {} } }) => {
   const recordForm = useRecordForm(view, 'residences', params.id, (row) => toTyped(BLANK, row));
   const { form, id, before, commit, changeOf } = recordForm;
   const leave = before ? navigation.goBack : () => navigation.replace('Residence', { id });
-  const handleStore = form.submit((typed) =>
-    commit([changeOf(readTyped('residences', typed, view))], leave),
-  );
+  const valuesOf = (typed) => readTyped('residences', typed, view);
+  const handleStore = form.submit((typed) => commit([changeOf(valuesOf(typed))], leave));
 
   return (
     <FormPage form={form}>
@@ -24,7 +23,14 @@ const ResidenceFormScreen = ({ navigation, route: { params = {} } }) => {
       <TextField name="city" kind="name" label="City" />
       <TextField name="notes" kind="notes" label="Notes" />
       <SubmitButton form={form} title="Save" onPress={handleStore} />
-      {before && <ArchiveActions table="residences" view={view} recordForm={recordForm} />}
+      {before && (
+        <ArchiveActions
+          table="residences"
+          view={view}
+          valuesOf={valuesOf}
+          recordForm={recordForm}
+        />
+      )}
     </FormPage>
   );
 };

@@ -16,6 +16,12 @@ import FirstSync from '../../components/sync/FirstSync';
 import { useRecords } from '../../context/RecordsContext';
 import { joinParts, showPercent } from '../../utils/display';
 
+const ALL_ARCHIVED = {
+  icon: 'archive-outline',
+  title: 'All residences are archived',
+  message: 'Show them to restore one.',
+};
+
 const ResidencesScreen = ({ navigation }) => {
   const view = useRecords();
   const { rows, toggle } = useArchived(residencesByName(view.shown));
@@ -44,7 +50,7 @@ const ResidencesScreen = ({ navigation }) => {
       rows={rows}
       renderRow={renderResidence}
       footer={toggle}
-      empty={noResidences(can(view.member, 'editProperty'), navigation)}
+      empty={toggle ? ALL_ARCHIVED : noResidences(can(view.member, 'editProperty'), navigation)}
     />
   );
 };

@@ -26,10 +26,9 @@ const UnitFormScreen = ({ route: { params } }) => {
   const status = view.shown.get('units', id)?.status;
   const locked = statusProblem(status, 'available');
 
-  const handleStore = form.submit((typed) => {
-    const base = { residence_id: before?.residence_id ?? params.residenceId };
-    return commit([changeOf({ ...base, ...readTyped('units', typed, view, base) })]);
-  });
+  const base = { residence_id: before?.residence_id ?? params.residenceId };
+  const valuesOf = (typed) => ({ ...base, ...readTyped('units', typed, view, base) });
+  const handleStore = form.submit((typed) => commit([changeOf(valuesOf(typed))]));
 
   return (
     <FormPage form={form}>
@@ -58,7 +57,9 @@ const UnitFormScreen = ({ route: { params } }) => {
         disabled={Boolean(locked)}
       />
       <SubmitButton form={form} title="Save" onPress={handleStore} />
-      {before && <ArchiveActions table="units" view={view} recordForm={recordForm} />}
+      {before && (
+        <ArchiveActions table="units" view={view} valuesOf={valuesOf} recordForm={recordForm} />
+      )}
     </FormPage>
   );
 };

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { statementIn } from '../../../../core/rules/balances.js';
 import { showDates } from '../../../../core/rules/days.js';
 import { readAmount, ZERO } from '../../../../core/rules/money.js';
-import { readTyped } from '../../../../core/rules/typed.js';
+import { readTyped, toTyped } from '../../../../core/rules/typed.js';
 import AppText from '../../components/common/AppText';
 import FormPage from '../../components/common/FormPage';
 import MissingPage from '../../components/common/MissingPage';
@@ -15,13 +15,14 @@ import { guestName, placeOf } from '../../utils/display';
 
 const CancelStayScreen = ({ route: { params } }) => {
   const view = useRecords();
-  const { form, commit, changeOf } = useRecordForm(view, 'stays', params.id, () => ({
-    cancellation_fee: '',
-  }));
+  const { form, before, commit, changeOf } = useRecordForm(view, 'stays', params.id, (row) =>
+    toTyped({ cancellation_fee: '' }, row),
+  );
   const fee = useWatch({ control: form.fields.control, name: 'cancellation_fee' });
   const stay = view.shown.get('stays', params.id);
   if (!stay) return <MissingPage noun="stay" />;
 
+  const again = before.state === 'cancelled';
   const cancelled = {
     ...stay,
     state: 'cancelled',
@@ -33,16 +34,18 @@ const CancelStayScreen = ({ route: { params } }) => {
       changeOf({
         state: 'cancelled',
         cancellation_fee: cancellation_fee ?? ZERO,
-        cancelled_on: view.today,
+        cancelled_on: stay.cancelled_on ?? view.today,
       }),
     ]);
   });
 
   return (
     <FormPage form={form}>
-      <AppText>
-        {`This frees ${placeOf(view.shown, stay)} for ${showDates(stay)}, and ${guestName(view.shown, stay)} owes only the fee. It cannot be undone. A no-show is cancelled the same way.`}
-      </AppText>
+      {!again && (
+        <AppText>
+          {`This frees ${placeOf(view.shown, stay)} for ${showDates(stay)}, and ${guestName(view.shown, stay)} owes only the fee. It cannot be undone. A no-show is cancelled the same way.`}
+        </AppText>
+      )}
       <TextField
         name="cancellation_fee"
         kind="amount"
@@ -55,7 +58,12 @@ const CancelStayScreen = ({ route: { params } }) => {
         statement={statementIn(homeOf(view, 'stays', stay.id), cancelled)}
         currency={view.currency}
       />
-      <SubmitButton form={form} variant="danger" title="Cancel this stay" onPress={handleCancel} />
+      <SubmitButton
+        form={form}
+        variant="danger"
+        title={again ? 'Save the fee' : 'Cancel this stay'}
+        onPress={handleCancel}
+      />
     </FormPage>
   );
 };

@@ -1,5 +1,5 @@
-import MissingPage from '../../components/common/MissingPage';
 import Sheet from '../../components/common/Sheet';
+import SheetPage from '../../components/common/SheetPage';
 import MoveForm from '../../components/stays/MoveForm';
 import { useRecords } from '../../context/RecordsContext';
 
@@ -9,7 +9,14 @@ const MoveScreen = ({ route: { params } }) => {
   const stay = view.counted.get('stays', params.id);
   return (
     <Sheet>
-      {stay ? <MoveForm kind={params.kind} stay={stay} view={view} /> : <MissingPage noun="stay" />}
+      {stay ? (
+        <MoveForm kind={params.kind} stay={stay} view={view} />
+      ) : (
+        <SheetPage
+          title="This stay is not here"
+          subtitle="It is no longer in your residences, or needs fixing first."
+        />
+      )}
     </Sheet>
   );
 };

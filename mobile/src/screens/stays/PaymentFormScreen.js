@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   looksRepeated,
   paymentKindsFor,
@@ -13,6 +14,7 @@ import DateField from '../../components/common/DateField';
 import DropdownField from '../../components/common/DropdownField';
 import FormPage from '../../components/common/FormPage';
 import MissingPage from '../../components/common/MissingPage';
+import Notice from '../../components/common/Notice';
 import SideBySide from '../../components/common/SideBySide';
 import SubmitButton from '../../components/common/SubmitButton';
 import TextField from '../../components/common/TextField';
@@ -34,10 +36,12 @@ const PaymentFormScreen = ({ route: { params } }) => {
   }));
   const kind = form.fields.watch('kind');
   const stay = view.shown.get('stays', params.stayId);
+  const statement = stay && statementIn(homeOf(view, 'stays', stay.id), stay);
+  // The amount must not change under someone who is counting it out.
+  const [atFirst] = useState(statement);
   if (!stay) return <MissingPage noun="stay" />;
 
-  const statement = statementIn(homeOf(view, 'stays', stay.id), stay);
-  const usual = usualAmount(statement, kind);
+  const usual = usualAmount(atFirst, kind);
   const balance = bottomLine(statement);
 
   const handleRecord = form.submit(async (typed) => {
@@ -82,6 +86,13 @@ const PaymentFormScreen = ({ route: { params } }) => {
         follows={usual}
         onSubmitEditing={handleRecord}
       />
+      {!form.busy && usualAmount(statement, kind) !== usual && (
+        <Notice
+          tone="waiting"
+          title="This stay has just changed on another device"
+          message="Check the amount against the balance above."
+        />
+      )}
       <SideBySide>
         <DateField name="paid_on" label="Date" />
         <DropdownField name="method" label="Method" options={optionsOf(LABELS.method)} />

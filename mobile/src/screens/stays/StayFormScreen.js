@@ -1,7 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { nightsOf, plusDays, showDates } from '../../../../core/rules/days.js';
+import { later, nightsOf, plusDays, showDates } from '../../../../core/rules/days.js';
 import { lastNight } from '../../../../core/rules/frontDesk.js';
+import { unitChoices } from '../../../../core/rules/lists.js';
 import { ZERO } from '../../../../core/rules/money.js';
 import { defaultRateKind, suggestTotal } from '../../../../core/rules/pricing.js';
 import { attempt, invalidFields } from '../../../../core/rules/refusal.js';
@@ -26,11 +27,11 @@ import { useRecordForm } from '../../context/useRecordForm';
 import { LABELS, optionsOf } from '../../utils/labels';
 
 const startingValues = (view, params, newTenantId) => (before) => {
-  const onlyUnit = view.shown.all('units').length === 1 && view.shown.all('units')[0];
+  const choices = view.shown.all('units').length === 1 ? unitChoices(view, {}) : [];
   const blank = {
     check_in_date: params.day ?? view.today,
     check_out_date: plusDays(params.day ?? view.today, 1),
-    unit_id: params.unitId ?? (onlyUnit && !onlyUnit.archived ? onlyUnit.id : ''),
+    unit_id: params.unitId ?? choices[0]?.unit.id ?? '',
     tenant_id: params.tenantId ?? (view.shown.all('tenants').length === 0 ? newTenantId : ''),
     deposit: '',
     channel: 'direct',
@@ -106,10 +107,11 @@ const StayFormScreen = ({ navigation, route: { params = {} } }) => {
     });
   const saveThen = (leave) => form.submit((typed) => commit(readChanges(typed), leave));
 
+  // Only while the arrival is on or past it does the departure that was chosen give way.
+  const [chosenDeparture, setChosenDeparture] = useState(check_out_date);
   const keepDepartureAfter = (arrival) => {
-    const night = { check_in_date: arrival, check_out_date: lastDay };
-    if (arrival >= check_out_date && areStayDates(night, lastDay))
-      form.set('check_out_date', plusDays(arrival, 1));
+    if (!areStayDates({ check_in_date: arrival, check_out_date: lastDay }, lastDay)) return;
+    form.set('check_out_date', later(chosenDeparture, plusDays(arrival, 1)));
   };
   const arriveLastNight = () => {
     form.set('check_in_date', smallHours.check_in_date);
@@ -124,6 +126,7 @@ const StayFormScreen = ({ navigation, route: { params = {} } }) => {
         <DateField
           name="check_out_date"
           label="Check-out date"
+          onChange={setChosenDeparture}
           hint={stay.check_in_date && countOf(nightsOf(stay), 'night')}
         />
       </SideBySide>
@@ -136,14 +139,16 @@ const StayFormScreen = ({ navigation, route: { params = {} } }) => {
       )}
       <UnitField stay={stay} view={view} fixed={Boolean(before) && unitIsFixed(before)} />
       <TenantField form={form} view={view} newId={newTenantId} />
-      <PriceFields
-        form={form}
-        stay={stay}
-        before={before}
-        unit={unit}
-        suggested={suggested}
-        currency={view.currency}
-      />
+      {stay.state !== 'cancelled' && (
+        <PriceFields
+          form={form}
+          stay={stay}
+          before={before}
+          unit={unit}
+          suggested={suggested}
+          currency={view.currency}
+        />
+      )}
       <DropdownField name="channel" label="Channel" options={optionsOf(LABELS.channel)} />
       <TextField name="notes" kind="notes" label="Notes" />
       <SubmitButton

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { searchStays, staysInState } from '../../../../core/rules/lists.js';
 import ChipRow from '../../components/common/ChipRow';
 import ListPage from '../../components/common/ListPage';
@@ -22,6 +22,15 @@ const StaysScreen = ({ navigation }) => {
   const query = useDeferredValue(typed);
   const inState = useMemo(() => staysInState(shown, state), [shown, state]);
   const stays = useMemo(() => searchStays(shown, inState, query), [shown, inState, query]);
+  // A tap on the tab always leads to today's arrivals, so a check-in is never more than three taps away.
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        setState('booked');
+        setTyped('');
+      }),
+    [navigation],
+  );
   if (!view.loaded) return <FirstSync />;
 
   const segment = SEGMENTS.find((each) => each.value === state);

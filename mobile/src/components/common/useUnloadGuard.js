@@ -1,0 +1,2 @@
+/** A phone app has no page to reload. */
+export const useUnloadGuard = () => {};
