@@ -18,8 +18,7 @@ const perDay = (compute) => {
   return (day) => known.get(day) ?? known.set(day, compute(day)).get(day);
 };
 
-const EPOCH = toDate('2000-01-01');
-const dayNumber = perDay((day) => differenceInCalendarDays(toDate(day), EPOCH));
+const dayNumber = perDay((day) => differenceInCalendarDays(toDate(day), toDate('2000-01-01')));
 
 export const nightsBetween = (from, to) => dayNumber(to) - dayNumber(from);
 export const nightsOf = (stay) => nightsBetween(stay.check_in_date, stay.check_out_date);

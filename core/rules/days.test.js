@@ -27,6 +27,15 @@ test('before 06:00 a walk-in is offered last night', () => {
   assert.equal(at('06:00'), null);
 });
 
+test('nights stay right when the device changes zone', () => {
+  const { TZ = 'UTC' } = process.env;
+  process.env.TZ = 'America/Los_Angeles';
+  nightsBetween('2027-06-10', '2027-06-11');
+  process.env.TZ = 'Asia/Tokyo';
+  assert.equal(nightsBetween('2027-06-10', '2027-06-13'), 3);
+  process.env.TZ = TZ;
+});
+
 if (!process.env.IN_OTHER_ZONE) {
   for (const TZ of [
     'Pacific/Apia',

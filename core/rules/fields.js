@@ -46,7 +46,9 @@ export const day = z.iso.date({ error: 'Choose a date.', abort: true }).refine(.
 
 export const timestamp = z.iso
   .datetime({ offset: true, error: 'Choose a date and a time.', abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  // Times are compared as text, which holds for years of four digits only.
+  .regex(/^\d{4}-/, { error: 'That time is out of range.', abort: true });
 
 export const moment = timestamp.refine(...fromFirstDay);
 

@@ -5,6 +5,7 @@ const STATUS_BY_CODE = {
   removed: 401,
   organization_deleted: 401,
   forbidden: 403,
+  insecure: 403,
   proof_needed: 403,
   no_organization: 403,
   not_found: 404,

@@ -62,7 +62,8 @@ export const SCHEMAS = {
     .refine((stay) => stay.check_out_date > stay.check_in_date, {
       path: ['check_out_date'],
       error: 'Check-out must be at least one night after check-in.',
-      when: ({ value }) => Boolean(value.check_in_date && value.check_out_date),
+      when: ({ value }) =>
+        [value.check_in_date, value.check_out_date].every((day) => day && typeof day === 'string'),
     }),
   log_entries: z.object({
     stay_id: field.id('Choose a stay.'),

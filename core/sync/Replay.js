@@ -46,7 +46,9 @@ export class Replay {
     const shown = new RecordSet(this.counted);
     for (const { table, row } of this.unplaced) {
       const isNew = shown.lookUp(table, row.id) === undefined;
-      if (isNew && !missingParent(shown, table, row)) shown.put(table, row.id, row);
+      // A stay is shown even so: it can be fixed by choosing another unit or tenant.
+      if (isNew && (table === 'stays' || !missingParent(shown, table, row)))
+        shown.put(table, row.id, row);
     }
     return shown;
   }

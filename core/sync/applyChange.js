@@ -76,7 +76,10 @@ const applyUpsert = (records, item, before, context, at) => {
   const row = before ? editedRow(table, before, winners, context, at) : newRow(item, context, at);
   requireParents(records, member, table, row);
   const { timezone } = organization;
-  return { writes: writesToStore(records, table, row, before, { at, timezone }), superseded };
+  return {
+    writes: writesToStore(records, table, row, before, { at, timezone, payload: item.payload }),
+    superseded,
+  };
 };
 
 /**

@@ -72,9 +72,12 @@ const storeStay = (records, stay, before, { at, timezone }) => {
   return [write('stays', stored), ...tenants.map((tenant) => write('tenants', tenant))];
 };
 
-const storeLogEntry = (records, entry, before, { at, timezone }) => {
+const storeLogEntry = (records, entry, before, { at, timezone, payload }) => {
   const stay = records.get('stays', entry.stay_id);
   const unit = records.get('units', stay.unit_id);
+  // A check-in that follows a move names its unit: were the move refused, it would occupy the old one.
+  if (payload.unit_id && payload.unit_id !== unit.id)
+    refuseTransition(`This stay is still in ${unit.label}.`);
   refuseTransition(stays.entryProblem(entry.kind, stay, unit, dayIn(entry.at, timezone)));
   const state = stays.TRANSITIONS[entry.kind].to;
   return [write('log_entries', entry), ...moveStay(records, stay, state, 'cleaning', at)];

@@ -49,7 +49,7 @@ export const guard = async (app, { settings, tokens, sessions }) => {
   app.addHook('onRequest', async (request, reply) => {
     reply.header('Cache-Control', 'no-store');
     const problem = transportProblem(request, settings);
-    if (problem) throw new Refusal('forbidden', problem);
+    if (problem) throw new Refusal('insecure', problem);
 
     const open = request.is404 || request.routeOptions.config.open;
     if (!open) request.claims = await tokens.readAccessToken(request.headers.authorization);

@@ -39,7 +39,12 @@ const claimsOf = ({ session, user, member }) => ({
 export const endSessions = (trx, members, ended) =>
   inChunks(
     members.map((member) => member.user_id),
-    (userIds) => trx.updateTable('sessions').set({ ended }).where('user_id', 'in', userIds),
+    (userIds) =>
+      trx
+        .updateTable('sessions')
+        .set({ ended })
+        .where('user_id', 'in', userIds)
+        .where('ended', 'is', null),
   );
 
 export const createSessionService = ({ db, now, tokens }) => {
@@ -85,6 +90,19 @@ export const createSessionService = ({ db, now, tokens }) => {
       .map(({ id, name, role }) => ({ member_id: id, organization_name: name, role }));
   };
 
+  /** A phone that was signed out when these were deleted may still hold an outbox for them. */
+  const deletedOrganizationsOf = async (userId) => {
+    const rows = await db
+      .selectFrom('members')
+      .innerJoin('users', 'users.email', 'members.email')
+      .innerJoin('organizations', 'organizations.id', 'members.org_id')
+      .select('org_id')
+      .where('users.id', '=', userId)
+      .where('deletion_requested_at', 'is not', null)
+      .execute();
+    return rows.map((row) => row.org_id);
+  };
+
   const replyFor = async (caller, generation) => {
     const { session, user, member, organization } = caller;
     return {
@@ -128,7 +146,8 @@ export const createSessionService = ({ db, now, tokens }) => {
         .insertInto('sessions')
         .values({ id, user_id: userId, generation: 0, ...times })
         .execute();
-      return replyFor(await liveCaller(id), 0);
+      const reply = await replyFor(await liveCaller(id), 0);
+      return { ...reply, deleted_organization_ids: await deletedOrganizationsOf(userId) };
     },
 
     async refresh(refreshToken) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
-import { upsert } from '../../demo/apiUser.js';
-import { MINUTE } from '../support/backends.js';
+import { ApiUser, upsert } from '../../demo/apiUser.js';
+import { DAY, MINUTE } from '../support/backends.js';
 import { noAnswer, TestPhone } from '../support/TestPhone.js';
 import { titlesOf, withPhone } from './withPhone.js';
 
@@ -267,5 +267,38 @@ withPhone(
     await phone.records.discard(phone.view.held[0]);
     await request();
     assert.deepEqual(phone.storage.keys(''), ['format']);
+  },
+);
+
+withPhone(
+  'a phone that was signed out is wiped at the next sign-in, or can be after the purge',
+  async ({ server, admin, phone, stay }) => {
+    const late = await TestPhone.signedIn(server, admin);
+    for (const each of [phone, late]) {
+      await each.pay(stay.id, '1');
+      await each.account.signOut();
+    }
+    await admin.post('/organization/deletion-request', { name: 'Harbor Rentals' });
+    await phone.signIn(admin);
+    assert.deepEqual(phone.storage.keys('outbox'), []);
+
+    server.time.now += 30 * DAY;
+    await server.app.keepHouse();
+    await late.signIn(admin);
+    assert.equal(late.state.stranded.length, 1);
+  },
+);
+
+withPhone(
+  'deleting one organization wipes no outbox of another',
+  async ({ server, admin, phone, stay }) => {
+    const owner = await admin.bringIn('owner@example.com', 'owner');
+    await phone.pay(stay.id, '100');
+    await phone.signIn(owner);
+    await admin.push(upsert('members', { status: 'removed' }, owner.session.member.id));
+    const founder = await ApiUser.found(server, 'owner@example.com', { name: 'Other' });
+    await founder.post('/organization/deletion-request', { name: 'Other' });
+    await phone.sync();
+    assert.deepEqual([phone.state.ended.code, phone.state.waiting.length], ['removed', 1]);
   },
 );

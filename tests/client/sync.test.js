@@ -269,6 +269,113 @@ withPhone(
 );
 
 withPhone(
+  'an outage or a misconfigured proxy is not held against an item',
+  async ({ phone, stay, stored }) => {
+    await phone.pay(stay.id, '100');
+    for (const reply of [
+      { status: 502, body: '<html>' },
+      { status: 403, body: { code: 'insecure', message: 'Use https.' } },
+    ]) {
+      phone.meddle = () => reply;
+      for (let tries = 0; tries < 4; tries += 1) await phone.sync();
+      assert.deepEqual(
+        [phone.view.waiting.length, phone.view.failing, phone.syncStatus.offline],
+        [1, [], true],
+      );
+    }
+    phone.meddle = null;
+    await phone.sync();
+    assert.equal((await stored('payments')).length, 1);
+  },
+);
+
+withPhone(
+  'a refused edit that was already corrected is forgotten',
+  async ({ phone, stay, book }) => {
+    await phone.save('stays', { check_out_date: '2027-06-22', total: '560' }, stay.id);
+    await phone.save('stays', { check_out_date: '2027-06-19', total: '320' }, stay.id);
+    await book('2027-06-20', '2027-06-21');
+    await phone.sync();
+    assert.deepEqual(
+      [phone.view.shown.get('stays', stay.id).total, phone.view.held, phone.toasts],
+      ['320.00', [], []],
+    );
+  },
+);
+
+withPhone(
+  'a refused edit does not ride along with an unrelated one',
+  async ({ phone, stay, log, stored }) => {
+    await phone.save('stays', { state: 'cancelled' }, stay.id);
+    await log(stay, 'check_in');
+    await phone.sync();
+    await phone.save('stays', { total: '200' }, stay.id);
+    await phone.sync();
+    assert.deepEqual(
+      [(await stored('stays'))[0].total, titlesOf(phone.view.held)],
+      ['200.00', ['Stay in A1, cancelled']],
+    );
+  },
+);
+
+withPhone(
+  'a check-in after a refused move waits, and follows the fix',
+  async ({ phone, stay, addUnit, book, stored }) => {
+    const [second, third] = [await addUnit('A2'), await addUnit('A3')];
+    const occupied = async () =>
+      (await stored('units'))
+        .filter((unit) => unit.status === 'occupied')
+        .map((unit) => unit.label);
+    await phone.sync();
+    await phone.save('stays', { unit_id: second.id }, stay.id);
+    await phone.save('log_entries', {
+      stay_id: stay.id,
+      kind: 'check_in',
+      at: '2027-06-15T12:00:00Z',
+    });
+    await book('2027-06-17', '2027-06-18', { unit_id: second.id });
+    await phone.sync();
+    assert.deepEqual([await occupied(), titlesOf(phone.view.held)], [[], ['Stay in A2, changed']]);
+    await phone.save('stays', { unit_id: third.id }, stay.id);
+    await phone.sync();
+    assert.deepEqual([await occupied(), phone.view.stuck], [['A3'], []]);
+  },
+);
+
+withPhone(
+  'a stay whose tenant was deleted meanwhile can be given another',
+  async ({ admin, phone, booking, tenant, stored }) => {
+    const twin = await admin.add('tenants', { full_name: 'Entered Twice' });
+    await phone.sync();
+    const id = await phone.save('stays', booking(...JULY, { tenant_id: twin.id }));
+    await phone.pay(id, '240');
+    await admin.push(removal('tenants', twin.id));
+    await phone.sync();
+    await phone.save('stays', { tenant_id: tenant.id }, id);
+    await phone.sync();
+    assert.deepEqual([(await stored('payments')).length, phone.view.stuck], [1, []]);
+  },
+);
+
+withPhone(
+  'an old refused check-in does not hold back a new one’s check-out',
+  async ({ admin, phone, stay, unit }) => {
+    const log = (kind) =>
+      phone.save('log_entries', { stay_id: stay.id, kind, at: '2027-06-15T12:00:00Z' });
+    await log('check_in');
+    await admin.add('units', { status: 'maintenance' }, unit.id);
+    await phone.sync();
+    await phone.save('units', { status: 'available' }, unit.id);
+    await log('check_in');
+    await log('check_out');
+    assert.deepEqual(
+      [phone.view.shown.get('stays', stay.id).state, phone.records.dependents(phone.view.held[0])],
+      ['checked_out', []],
+    );
+  },
+);
+
+withPhone(
   'the stand-in can fail, delay, or answer 401, 403 or 409',
   async ({ server, phone, stay }) => {
     const after = async (trouble) => {

@@ -141,6 +141,8 @@ eachBackend((it) => {
       ['payments', { stay_id, amount: 5, paid_on: april(10) }, 'amount'],
       ['log_entries', { stay_id, kind: 'check_in', at: 'noon' }, 'at'],
       ['tenants', { full_name: 'Awa', updated_at: 'yesterday' }, 'payload'],
+      ['tenants', { full_name: 'Awa', updated_at: '9999-12-31T23:59:59-10:00' }, 'payload'],
+      ['stays', booking({ toString: 1 }, april(16)), 'check_in_date'],
       ['users', {}, 'table'],
     ]) {
       assert.deepEqual(

@@ -3,7 +3,6 @@ import { createContext, useContext, useMemo, useSyncExternalStore } from 'react'
 import { useStore } from 'zustand';
 import { lastAllowedDay } from '../../../core/rules/schemas.js';
 import { dayIn } from '../../../core/rules/zones.js';
-import { mergedPayload, stuckOn } from '../services/planAction.js';
 
 const MINUTE = 60_000;
 
@@ -50,12 +49,6 @@ export const useRecords = () => {
     () => ({ ...state, currency, timezone, today, lastDay: lastAllowedDay(today) }),
     [state, currency, timezone, today],
   );
-};
-
-/** A row as its form should open: with any edit that the server refused, so that it can be fixed. */
-export const draftOf = ({ shown, stuck }, table, id) => {
-  const row = shown.get(table, id);
-  return row && { ...row, ...mergedPayload(stuckOn(stuck, id)) };
 };
 
 /** The set whose figures hold for a record. One that is stuck on this phone is only in `shown`. */

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { draftOf } from '../services/planAction';
 import { toastSaved } from '../utils/toasts';
-import { draftOf, useDesk } from './RecordsContext';
+import { useDesk } from './RecordsContext';
 import { useSession } from './SessionContext';
 import { useEntryForm } from './useEntryForm';
 
@@ -15,7 +16,7 @@ export const useRecordForm = (view, table, givenId, startingValues) => {
   const { records } = useDesk();
   const [{ id, before }] = useState(() => ({
     id: givenId ?? newId(),
-    before: givenId && draftOf(view, table, givenId),
+    before: givenId && draftOf(view, table, givenId, Object.keys(startingValues())),
   }));
   const form = useEntryForm(startingValues(before));
 

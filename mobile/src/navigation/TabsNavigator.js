@@ -52,7 +52,9 @@ const TabsNavigator = () => {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarLabelStyle: styles.label,
+        // Five labels cannot grow and still fit; the system tab bars keep their size too.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
         tabBarAccessibilityLabel: route.name,
         tabBarIcon: ({ focused, color }) => (
           <Glyph name={ICONS[route.name] + (focused ? '' : '-outline')} size={24} color={color} />
@@ -102,7 +104,6 @@ const TabsNavigator = () => {
 
 const styles = StyleSheet.create({
   headerButton: { paddingHorizontal: space.small },
-  label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
 });
 
 export default TabsNavigator;

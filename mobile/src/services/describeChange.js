@@ -2,7 +2,7 @@ import { showDates, showDay } from '../../../core/rules/days.js';
 import { showAmount } from '../../../core/rules/money.js';
 import { LABELS } from '../utils/labels.js';
 
-const unitOf = (records, stay) => records.get('units', stay.unit_id).label;
+const unitOf = (records, stay) => records.get('units', stay.unit_id)?.label ?? 'a deleted unit';
 const guestOf = (records, stay) => records.get('tenants', stay.tenant_id)?.full_name;
 const stayOf = (records, row) => records.get('stays', row.stay_id);
 

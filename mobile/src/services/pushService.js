@@ -1,11 +1,13 @@
 import { LIMITS } from '../../../core/rules/limits.js';
+import { remainderOf } from '../../../core/sync/outbox.js';
 import { CallFailed } from './apiClient.js';
 import { REPLIES } from './replies.js';
 
-const STATE_BY_STATUS = { 403: 'dropped', 409: 'held', 422: 'held' };
+// The refusals that are about an item. Any other, such as one of an insecure link, is about the call.
+const VERDICTS = ['forbidden', 'overlap', 'invalid', 'transition', 'missing_parent', 'in_use'];
 
 /** Whether the failure may be caused by what was sent, and not by the way there. */
-export const mayBeTheItems = (error) => error.status >= 500 || error.status === 413;
+const mayBeTheItems = (error) => error.status >= 500 || error.status === 413;
 
 const onTheWire = ({ mutation_id, table, record_id, op, payload }) => ({
   mutation_id,
@@ -19,13 +21,15 @@ const onTheWire = ({ mutation_id, table, record_id, op, payload }) => ({
 export const createPushService = ({ api, records, notify }) => {
   // Accepted by the server, but not yet brought back by a pull.
   const accepted = new Set();
+  // After a batch fails, it is sent by halves until the item at fault stands alone.
+  let suspects = 0;
 
   const sendOne = async (item, options) => {
     try {
       const reply = await api.post('/sync/push', item, { ...options, reply: REPLIES.accepted });
       return { status: 200, ...reply };
     } catch (error) {
-      if (error.code === 'unreachable' || !STATE_BY_STATUS[error.status]) throw error;
+      if (!VERDICTS.includes(error.code)) throw error;
       return { status: error.status, ...error.body };
     }
   };
@@ -48,7 +52,7 @@ export const createPushService = ({ api, records, notify }) => {
         accepted.add(item.mutation_id);
         if (superseded.length > 0) overtaken.push(item);
       } else {
-        const state = STATE_BY_STATUS[status] ?? 'held';
+        const state = status === 403 ? 'dropped' : 'held';
         refusals.set(item.mutation_id, {
           state,
           code,
@@ -58,10 +62,21 @@ export const createPushService = ({ api, records, notify }) => {
       }
     }
     if (overtaken.length > 0) notify({ kind: 'superseded', item: overtaken[0] });
-    if (refusals.size === 0) return;
-    await records.amend(refusals);
-    const item = batch.find((each) => refusals.has(each.mutation_id));
-    notify({ kind: 'refused', item: { ...item, ...refusals.get(item.mutation_id) } });
+    const taken = batch.filter((item) => accepted.has(item.mutation_id));
+    const refused = batch.filter((item) => refusals.has(item.mutation_id));
+    // A refused edit that the user has since corrected must not come back to undo the correction.
+    const changes = new Map(refusals);
+    for (const item of [...records.store.getState().held, ...refused]) {
+      const rest = remainderOf(item, taken);
+      if (rest !== item)
+        changes.set(
+          item.mutation_id,
+          rest && { ...refusals.get(item.mutation_id), payload: rest.payload },
+        );
+    }
+    if (changes.size > 0) await records.amend(changes);
+    const item = refused.find((each) => changes.get(each.mutation_id));
+    if (item) notify({ kind: 'refused', item: { ...item, ...refusals.get(item.mutation_id) } });
   };
 
   const unsent = () =>
@@ -71,8 +86,6 @@ export const createPushService = ({ api, records, notify }) => {
     accepted,
 
     async pushAll(options) {
-      // After a batch fails, it is sent by halves until the item at fault stands alone.
-      let suspects = unsent()[0]?.attempts > 0 ? 1 : 0;
       for (let items = unsent(); items.length > 0; items = unsent()) {
         const batch = items.slice(0, Math.ceil(suspects / 2) || LIMITS.batchItems);
         try {
@@ -81,13 +94,17 @@ export const createPushService = ({ api, records, notify }) => {
         } catch (error) {
           if (!mayBeTheItems(error)) throw error;
           suspects = batch.length;
-          if (batch.length > 1) continue;
-          const [{ mutation_id, attempts }] = batch;
-          const last_error = `The server failed on this change (error ${error.status}).`;
-          await records.amend(new Map([[mutation_id, { attempts: attempts + 1, last_error }]]));
-          throw error;
+          if (batch.length === 1) throw Object.assign(error, { item: batch[0] });
         }
       }
+    },
+
+    /** Counts a failure against its item, once the server has shown that it is otherwise well. */
+    blame({ item, status }) {
+      const last_error = `The server failed on this change (error ${status}).`;
+      return records.amend(
+        new Map([[item.mutation_id, { attempts: item.attempts + 1, last_error }]]),
+      );
     },
   };
 };

@@ -96,6 +96,7 @@ export const REPLIES = {
     refresh_token: text,
     user: z.object({ id: text, email: text }),
     has_password: z.boolean(),
+    deleted_organization_ids: z.array(text).default([]),
     member: member.nullable(),
     organization: organization.nullable(),
     invitations: z.array(z.object({ member_id: text, organization_name: text, role: text })),

@@ -44,10 +44,10 @@ export const createSessionService = (device) => {
     store.setState({ status: 'signedOut', ...NOBODY, waiting, ended });
   };
 
-  /** The user's outboxes for organizations that they are no longer in. */
+  /** The user's outboxes that can no longer be sent. A purge or a restore can change their id, not their address. */
   const strandedFor = async (session) =>
     (await listOutboxes(storage)).filter(
-      (outbox) => outbox.userId === session.user.id && outbox.orgId !== session.organization?.id,
+      (outbox) => outbox.email === session.user.email && !sameOwner(outbox, ownerOf(session)),
     );
 
   const showSignedIn = async () => {
@@ -124,6 +124,8 @@ export const createSessionService = (device) => {
       inOrder(async () => {
         await storage.setItem('session', JSON.stringify(session));
         await orFail(async () => {
+          for (const orgId of session.deleted_organization_ids)
+            await wipeOutboxes(storage, { orgId });
           await take(session);
           await storage.multiRemove(['ended']);
         });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { backoffMs } from '../../../core/sync/outbox.js';
 import { CallFailed, TIMEOUT_MS } from './apiClient.js';
-import { createPushService, mayBeTheItems } from './pushService.js';
+import { createPushService } from './pushService.js';
 import { REPLIES } from './replies.js';
 
 const RHYTHM_MS = 30_000;
@@ -57,7 +57,8 @@ export const createSyncService = ({ api, as, records, tables, clock, notify }) =
       await pusher.pushAll(options);
     } catch (error) {
       // One change that the server chokes on is no reason to miss everyone else's.
-      if (mayBeTheItems(error) || error.code === 'storage') await pull(options);
+      if (error.item || error.code === 'storage') await pull(options);
+      if (error.item) await pusher.blame(error);
       throw error;
     }
     await pull(options);

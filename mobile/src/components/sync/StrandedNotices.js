@@ -11,7 +11,7 @@ const StrandedNotices = () => {
       key={orgId}
       tone="waiting"
       title={`${countOf(items.length, 'unsent change')} for ${organizationName}`}
-      message="You are no longer a member there, so nothing can be sent."
+      message="They can no longer be sent from this account."
       actions={[
         { title: 'See the changes', onPress: () => navigation.navigate('Stranded', { orgId }) },
       ]}
