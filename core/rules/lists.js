@@ -32,13 +32,22 @@ export const staysInState = (records, state) => {
 };
 
 export const searchStays = (records, stays, query) => {
-  const words = wordsOf(query);
-  if (words.length === 0) return stays;
-  return stays.filter((stay) => {
-    const tenant = records.get('tenants', stay.tenant_id);
-    const unit = records.get('units', stay.unit_id);
-    return hasWords(words, tenant ? tenantName(tenant) : '', unit ? unitText(unit) : '');
-  });
+  const idsWith = (table, textOf, word) =>
+    new Set(
+      records
+        .all(table)
+        .filter((row) => textOf(row).includes(word))
+        .map((row) => row.id),
+    );
+  return wordsOf(query).reduce((found, word) => {
+    const [tenants, units] = [
+      idsWith('tenants', tenantName, word),
+      idsWith('units', unitText, word),
+    ];
+    return found.filter(
+      (stay) => tenants.has(stay.tenant_id) || (units.size > 0 && units.has(stay.unit_id)),
+    );
+  }, stays);
 };
 
 export const searchTenants = (records, query) => {

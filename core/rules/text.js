@@ -1,15 +1,20 @@
 // Letters that Unicode does not split into a base and an accent, and the curly apostrophe.
 const PLAIN_FORMS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', '’': "'" };
 
+// Most names, and a first search folds them all.
+const ALREADY_PLAIN = /^[!-~]+( [!-~]+)*$/;
+
 /** The form in which texts are compared: without case, accents or extra spaces. */
 export const fold = (text) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøđłı’]/g, (letter) => PLAIN_FORMS[letter])
-    .replace(/\s+/g, ' ')
-    .trim();
+  ALREADY_PLAIN.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[ßæœøđłı’]/g, (letter) => PLAIN_FORMS[letter])
+        .replace(/\s+/g, ' ')
+        .trim();
 
 /** Arabic-Indic, Persian and full-width digits all keep their value in the last four bits. */
 export const withPlainDigits = (text) =>

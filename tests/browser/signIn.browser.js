@@ -136,7 +136,7 @@ test('wrong details, no network and too many tries each say so', async ({ phone 
   await phone.sees(/No connection to the server/);
   await phone.context.setOffline(false);
   for (let tries = 0; tries < 10; tries += 1) {
-    await phone.tap('Sign in');
+    await Promise.all([phone.page.waitForResponse('**/auth/sign-in'), phone.tap('Sign in')]);
     await phone.sees('That email and password do not match.');
   }
   await phone.tap('Sign in');

@@ -17,6 +17,19 @@ export const useDesk = () => useContext(RecordsContext);
 
 export const useSyncStatus = (select) => useStore(useDesk().sync.store, select);
 
+const leaving = new WeakSet();
+
+/** Runs a save that ends in leaving the screen, which is not drawn again with what it has just saved. */
+export const whileLeaving = async (navigation, save) => {
+  leaving.add(navigation);
+  try {
+    await save();
+  } catch (error) {
+    leaving.delete(navigation);
+    throw error;
+  }
+};
+
 /** A store as a screen sees it: a covered screen keeps what it had until it is on top again. */
 const seenFrom = (navigation, store) => {
   let seen = store.getState();
@@ -25,7 +38,8 @@ const seenFrom = (navigation, store) => {
       const stops = [store.subscribe(onChange), navigation.addListener('focus', onChange)];
       return () => stops.forEach((stop) => stop());
     },
-    getSnapshot: () => (navigation.isFocused() ? (seen = store.getState()) : seen),
+    getSnapshot: () =>
+      navigation.isFocused() && !leaving.has(navigation) ? (seen = store.getState()) : seen,
   };
 };
 

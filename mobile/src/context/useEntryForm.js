@@ -1,6 +1,8 @@
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+const SPINNER_DELAY_MS = 150;
+
 /**
  * A form and the running of its actions. `submit(work)` makes a press handler that runs one action
  * at a time and shows a failure under its field, or else as the form's `problem`.
@@ -24,14 +26,18 @@ export const useEntryForm = (defaultValues) => {
   const submit = (work) => async () => {
     if (phase.current !== 'open') return;
     phase.current = 'working';
-    setBusy(true);
-    setProblem(null);
-    fields.clearErrors();
+    // A save on the device is over before a spinner could be seen, and drawing one would delay it.
+    const spinner = setTimeout(setBusy, SPINNER_DELAY_MS, true);
+    if (problem) {
+      setProblem(null);
+      fields.clearErrors();
+    }
     try {
       await work(fields.getValues());
     } catch (error) {
       showFailure(error);
     }
+    clearTimeout(spinner);
     if (phase.current === 'done') return;
     phase.current = 'open';
     setBusy(false);

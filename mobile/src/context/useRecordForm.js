@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { draftOf } from '../services/planAction';
 import { toastSaved } from '../utils/toasts';
-import { useDesk } from './RecordsContext';
+import { useDesk, whileLeaving } from './RecordsContext';
 import { useSession } from './SessionContext';
 import { useEntryForm } from './useEntryForm';
+
+const TOAST_DELAY_MS = 100;
 
 /**
  * The form of one record: `id` if it exists, or a new one. The new id is made as the form opens, so
@@ -22,10 +24,11 @@ export const useRecordForm = (view, table, givenId, startingValues) => {
 
   /** Saves these changes as one action, then leaves the form. */
   const commit = async (changes, leave = navigation.goBack) => {
-    await records.save(changes);
+    await whileLeaving(navigation, () => records.save(changes));
     form.finish();
     leave();
-    toastSaved();
+    // After the next screen, which is what the user is waiting for.
+    setTimeout(toastSaved, TOAST_DELAY_MS);
   };
 
   return { form, id, before, commit, changeOf: (values) => ({ table, id, values, before }) };

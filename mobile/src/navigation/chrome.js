@@ -1,7 +1,9 @@
 // What the stack and the tabs put around every screen.
 import { DefaultTheme } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import SyncBanner from '../components/sync/SyncBanner';
 import { colors, fonts } from '../utils/theme';
+import TopBar from './TopBar';
 
 const face = (fontFamily) => ({ fontFamily, fontWeight: 'normal' });
 
@@ -27,6 +29,16 @@ export const HEADER = {
   headerTitleAlign: 'center',
   headerTitleStyle: { ...face(fonts.bold), fontSize: 17 },
   headerBackButtonDisplayMode: 'minimal',
+  // Phones have a native header.
+  ...(Platform.OS === 'web' && {
+    header: ({ navigation, route, options, back }) => (
+      <TopBar
+        navigation={navigation}
+        title={options.title ?? route.name}
+        canGoBack={Boolean(back)}
+      />
+    ),
+  }),
 };
 
 export const withBanner = ({ children }) => (

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '../../utils/theme';
@@ -6,15 +7,22 @@ import EmptyState from './EmptyState';
 
 const keyOf = (row) => String(row.id);
 
-/** A virtualized list of cards. `top` stays in place; `header` and `footer` scroll with it. */
-const ListPage = ({ top, header, footer, rows, renderRow, empty, listKey }) => {
+/**
+ * A virtualized list of cards. `top` stays in place; `header` and `footer` scroll with it.
+ * A new `filter` starts it from its first row.
+ */
+const ListPage = ({ top, header, footer, rows, renderRow, empty, filter }) => {
   const { bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
+  const list = useRef(null);
+  useEffect(() => {
+    if (filter !== undefined) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
   return (
     <View style={styles.page}>
       {top ? <View style={styles.top}>{top}</View> : null}
       <FlatList
-        key={listKey}
+        ref={list}
         data={rows}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
@@ -30,7 +38,7 @@ const ListPage = ({ top, header, footer, rows, renderRow, empty, listKey }) => {
         ]}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={6}
+        initialNumToRender={5}
         maxToRenderPerBatch={4}
         windowSize={3}
       />

@@ -1,13 +1,11 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { LIMITS } from '../../../../core/rules/limits.js';
 import { colors, fieldBox, space, type } from '../../utils/theme';
 import Glyph from './Glyph';
 import GlyphButton from './GlyphButton';
-import Row from './Row';
 
 const SearchBox = ({ label, value, onChange, style }) => (
-  <Row style={[styles.box, style]}>
-    <Glyph name="magnify" size={20} color={colors.muted} />
+  <View style={[styles.box, style]}>
     <TextInput
       aria-label={label}
       placeholder={label}
@@ -20,26 +18,27 @@ const SearchBox = ({ label, value, onChange, style }) => (
       enterKeyHint="search"
       style={styles.input}
     />
+    <View style={styles.icon}>
+      <Glyph name="magnify" size={20} color={colors.muted} />
+    </View>
     {value ? (
-      <GlyphButton
-        icon="close"
-        label="Clear search"
-        color={colors.muted}
-        onPress={() => onChange('')}
-      />
+      <View style={styles.clear}>
+        <GlyphButton
+          icon="close"
+          label="Clear search"
+          color={colors.muted}
+          onPress={() => onChange('')}
+        />
+      </View>
     ) : null}
-  </Row>
+  </View>
 );
 
 const styles = StyleSheet.create({
-  box: { ...fieldBox, paddingRight: 0, gap: space.tight },
-  input: {
-    ...type.field,
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    paddingHorizontal: space.tight,
-  },
+  box: { justifyContent: 'center' },
+  input: { ...fieldBox, ...type.field, paddingHorizontal: 42 },
+  icon: { position: 'absolute', left: space.inCard, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 2 },
 });
 
 export default SearchBox;

@@ -66,7 +66,7 @@ const MoveForm = ({ kind, stay, view }) => {
           </>
         }
       >
-        {draft.obstacle && !form.busy && (
+        {draft.obstacle && (
           <ObstacleNotice obstacle={draft.obstacle} stay={stay} view={view} inSheet />
         )}
         {!leaving && counted.get('units', stay.unit_id).status === 'cleaning' && (

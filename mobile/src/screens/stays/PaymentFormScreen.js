@@ -86,7 +86,7 @@ const PaymentFormScreen = ({ route: { params } }) => {
         follows={usual}
         onSubmitEditing={handleRecord}
       />
-      {!form.busy && usualAmount(statement, kind) !== usual && (
+      {usualAmount(statement, kind) !== usual && (
         <Notice
           tone="waiting"
           title="This stay has just changed on another device"

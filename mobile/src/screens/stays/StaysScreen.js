@@ -56,7 +56,7 @@ const StaysScreen = ({ navigation }) => {
           <ChipRow label="Segment" options={SEGMENTS} value={state} onChange={setState} />
         </>
       }
-      listKey={state}
+      filter={`${state} ${query}`}
       rows={stays}
       renderRow={(stay) => <StayCard stay={stay} view={view} />}
       empty={{ icon: 'bed-outline', ...empty }}

@@ -29,6 +29,7 @@ const TenantsScreen = ({ navigation }) => {
   return (
     <ListPage
       top={<SearchBox label="Search name, phone or email" value={typed} onChange={setTyped} />}
+      filter={query}
       rows={tenants}
       renderRow={renderTenant}
       empty={{
