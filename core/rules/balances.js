@@ -20,7 +20,7 @@ export const damageCents = (entry) => toCents(entry.damage_charge);
 export const chargeCents = (stay) =>
   toCents(stay.state === 'cancelled' ? stay.cancellation_fee : stay.total);
 
-export const balanceCents = (stay, entries, payments) =>
+const balanceCents = (stay, entries, payments) =>
   chargeCents(stay) + sum(entries, damageCents) - sum(payments, paidCents);
 
 export const totalPaid = (payments) => fromCents(sum(payments, paidCents));

@@ -4,7 +4,7 @@ import { later } from '../rules/days.js';
 import { SCHEMAS, TABLES } from '../rules/schemas.js';
 
 /** Fields of a stay that make sense only together, and so win or lose together. */
-export const BOOKING_FIELDS = ['unit_id', 'check_in_date', 'check_out_date', 'rate_kind', 'total'];
+const BOOKING_FIELDS = ['unit_id', 'check_in_date', 'check_out_date', 'rate_kind', 'total'];
 
 const FIELDS = Object.fromEntries(
   TABLES.map((table) => [table, Object.keys(SCHEMAS[table].shape)]),

@@ -1,6 +1,6 @@
-export const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 1;
 
-export class StorageFailed extends Error {
+class StorageFailed extends Error {
   code = 'storage';
 }
 
