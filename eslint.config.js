@@ -34,6 +34,8 @@ export default [
     // A rule for Metro, which never sees these files.
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
+  // The peers are installed by `npm run bench` only.
+  { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['mobile/tests/**'], languageOptions: { globals: globals.jest } },
 
   // Imports run one way: navigation → screens → components and context → services → core ← server.
