@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { ApiUser } from '../../demo/apiUser.js';
 
-export const someEmail = (name = 'user') => `${name}.${randomUUID().slice(0, 6)}@example.com`;
+let addresses = 0;
+export const someEmail = (name = 'user') => `${name}.${(addresses += 1)}@example.com`;
 
 /** A new organization: Harbor View with unit A1 at 80 a night and 900 a month, and one tenant. */
 export const openHarbor = async (backend, organization) => {
