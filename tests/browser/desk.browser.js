@@ -254,3 +254,19 @@ test('what is on a form holds still: a chosen departure, a suggested amount', as
   await phone.tap('Save the fee');
   await phone.statementShows({ 'Refund due': '80.00' });
 });
+
+test('an edit that loses says so, and "Saved" does not cover that', async ({ phone, harbor }) => {
+  const stay = await harbor.book(day(), day(2));
+  await phone.signIn(harbor.admin);
+  await phone.open(stay);
+  await phone.tap('Edit stay');
+  await phone.fill({ Notes: 'Mine' });
+  await phone.context.route('**/sync/push', async (route) => {
+    await harbor.admin.add('stays', { notes: 'Theirs' }, stay.id);
+    await route.continue();
+  });
+  await phone.tap('Save');
+  await phone.sees('Theirs');
+  await phone.page.waitForTimeout(300);
+  await phone.sees('This item was updated elsewhere');
+});

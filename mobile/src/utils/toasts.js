@@ -1,7 +1,13 @@
 import Toast from 'react-native-toast-message';
 
-const toast = (tone, title, message, visibilityTime) =>
+let warningUntil = 0;
+
+const toast = (tone, title, message, visibilityTime) => {
+  // On a quick network the server's objection comes before "Saved", which must not cover it.
+  if (tone === 'good' && Date.now() < warningUntil) return;
+  if (tone !== 'good') warningUntil = Date.now() + visibilityTime;
   Toast.show({ type: 'notice', props: { tone, title, message }, visibilityTime });
+};
 
 export const hideToast = () => Toast.hide();
 
